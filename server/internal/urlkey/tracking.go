@@ -1,0 +1,76 @@
+package urlkey
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// trackingName matches the lowercase parameter names that select no content on any site.
+var trackingName = compileAlternatives(
+	`(?:utm|mtm|pk|piwik|matomo|hsa|itm|ns|oly|vero|_branch|gad|fb_action)_.*`,
+	`(?:fb|g|d|y|ys|tw|tt|ms|wb|gb|sc)(?:clid|clkid|raid)|gclsrc|srsltid|li_fat_id|rdt_cid|epik|irclickid`,
+	`igsh|igshid|ig_rid|mibextid|sfnsn|fb_ref|fb_source|__cft__.*|__tn__|__twitter_impression|ref_src|ref_url`,
+	`_ga|_gl|_hsenc|_hsmi|__hs(?:tc|sc|fp)|hsctatracking|mc_cid|mc_eid|mkt_tok|_openstat|s_cid|wt[._]mc(?:_id)?`,
+	`at_(?:medium|campaign|campaign_type|custom\d|format|link_.*|ptr_name|bbc_team)|xtor|echobox|cmpid|ocid|ncid|smid|smtyp`,
+	`guccounter|guce_referrer(?:_sig)?|dicbo|ob_orig_url|tblci|jsessionid|phpsessid`,
+)
+
+// referrerName matches names that some sites use for an id. Such a parameter is tracking only
+// when its value matches referrerValue.
+var (
+	referrerName  = compileAlternatives(`ref|referrer|source|src|from|via|share|cmp|ito`)
+	referrerValue = compileAlternatives(
+		`(?:fb|facebook|tw|twitter|instagram|whatsapp|telegram|messenger|linkedin|reddit|google)(?:[-_.].*)?`,
+		`(?:share|social|rss|newsletter|email|push|homepage)(?:[-_.].*)?`,
+	)
+)
+
+// RemoveTracking returns rawURL without its tracking parameters, and leaves every other byte as it
+// is. A click-tracking redirect is replaced by its target, because its own parameters identify the
+// person who clicked. Text that is not an http(s) URL is returned unchanged.
+func RemoveTracking(rawURL string) string {
+	rawURL = unwrapURL(rawURL, findRedirectTarget)
+	target, ok := parseLink(rawURL)
+	if !ok {
+		return rawURL
+	}
+	site := findSite(target.host)
+	resource, fragment, hasFragment := strings.Cut(rawURL, "#")
+	result, query, hasQuery := strings.Cut(resource, "?")
+	if hasQuery {
+		result += site.filterComponent("?", query)
+	}
+	if hasFragment {
+		result += site.filterComponent("#", fragment)
+	}
+	return result
+}
+
+// filterComponent returns delimiter and the pairs of component that are not tracking, or "" when
+// every pair is tracking.
+func (s site) filterComponent(delimiter, component string) string {
+	if route, query, hasQuery := strings.Cut(component, "?"); hasQuery && delimiter == "#" {
+		return delimiter + route + s.filterComponent("?", query)
+	}
+	pairs := slices.DeleteFunc(strings.Split(component, "&"), func(pair string) bool {
+		return strings.Contains(pair, "=") && s.isTracking(parsePair(pair))
+	})
+	if len(pairs) == 0 {
+		return ""
+	}
+	return delimiter + strings.Join(pairs, "&")
+}
+
+func (s site) isTracking(name, value string) bool {
+	// A link copied from HTML source has "&amp;" between its pairs.
+	name = strings.TrimPrefix(strings.ToLower(name), "amp;")
+	return trackingName.MatchString(name) ||
+		slices.Contains(s.trackingNames, name) ||
+		(referrerName.MatchString(name) && referrerValue.MatchString(strings.ToLower(value)))
+}
+
+// compileAlternatives compiles a pattern that matches a whole string against any of patterns.
+func compileAlternatives(patterns ...string) *regexp.Regexp {
+	return regexp.MustCompile("^(?:" + strings.Join(patterns, "|") + ")$")
+}
