@@ -1,0 +1,10 @@
+const { version } = require("../../package.json");
+
+module.exports = {
+  name: "Lakmus",
+  slug: "lakmus-preview",
+  scheme: "lakmus",
+  version,
+  platforms: ["web"],
+  web: { output: "single", favicon: "../../assets/icon.png" },
+};

@@ -1,0 +1,54 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { MyReportsRow } from "@/components/my-reports/my-reports-row";
+import { PreferencesSection } from "@/components/settings/preferences-section";
+import { VersionLabel } from "@/components/settings/version-label";
+import { AppBar, ListRow, ListSection, Screen, ScrollContent } from "@/components/ui";
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const isSignedIn = useSelector((state) => Boolean(state.staffSession.token));
+
+  return (
+    <Screen>
+      <AppBar leading="logo" title={t("settings.title")} />
+      <ScrollContent>
+        {isSignedIn ? (
+          <ListSection title={t("settings.staff.section")}>
+            <ListRow
+              icon="inbox"
+              title={t("settings.staff.queue")}
+              subtitle={t("settings.staff.subtitle")}
+              onPress={() => router.push("/staff")}
+            />
+          </ListSection>
+        ) : null}
+        <ListSection title={t("settings.activity")}>
+          <MyReportsRow />
+        </ListSection>
+        <PreferencesSection />
+        <ListSection title={t("settings.information")}>
+          <ListRow
+            icon="info"
+            title={t("settings.about.title")}
+            onPress={() => router.push("/about")}
+          />
+          <ListRow
+            icon="sliders"
+            title={t("settings.ratings.title")}
+            onPress={() => router.push("/ratings")}
+          />
+          <ListRow
+            icon="lock"
+            title={t("settings.privacy.title")}
+            subtitle={t("settings.privacy.summary")}
+            onPress={() => router.push("/privacy")}
+          />
+        </ListSection>
+        <VersionLabel />
+      </ScrollContent>
+    </Screen>
+  );
+}

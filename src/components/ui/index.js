@@ -1,0 +1,27 @@
+export { useListContentStyle } from "@/hooks/use-list-content-style";
+
+export { AppBar } from "./app-bar";
+export { Badge } from "./badge";
+export { Banner } from "./banner";
+export { BottomActionBar } from "./bottom-action-bar";
+export { Button } from "./button";
+export { Card } from "./card";
+export { ConfirmationDialog } from "./confirmation-dialog";
+export { EmptyState, ErrorState } from "./empty-state";
+export { FieldError, FieldLabel } from "./field";
+export { ChipGroup, ChipRow, FilterChip } from "./filter-chip";
+export { FormLayout } from "./form-layout";
+export { FullScreenModalRoot } from "./full-screen-modal-root";
+export { Icon, IconButton, IconTile, Spinner } from "./icon";
+export { CheckboxRow, ListRow, ListSection, SectionLabel } from "./list";
+export { Logo } from "./logo";
+export { ContentColumn, RefreshControl, Screen, ScrollContent } from "./screen";
+export { SearchField } from "./search-field";
+export { SegmentedControl } from "./segmented-control";
+export { SelectField } from "./select-field";
+export { Sheet } from "./sheet";
+export { Skeleton, SkeletonGroup } from "./skeleton";
+export { Text } from "./text";
+export { TextField } from "./text-field";
+export { ThemeScope } from "./theme-scope";
+export { Toast } from "./toast";

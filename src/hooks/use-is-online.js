@@ -1,0 +1,7 @@
+import { useSelector } from "react-redux";
+
+import { selectIsOnline } from "@/lib/store/connectivity-slice";
+
+export function useIsOnline() {
+  return useSelector(selectIsOnline);
+}
