@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { ClearFormButton } from "@/components/report/clear-form-button";
+import { ReportForm } from "@/components/report/report-form";
+import { AppBar, Screen } from "@/components/ui";
+import { selectReportForm } from "@/lib/store/report-form-slice";
+
+export default function ReportScreen() {
+  const { t } = useTranslation();
+  const formId = useSelector((state) => selectReportForm(state).id);
+
+  return (
+    <Screen>
+      <AppBar title={t("report.form.title")} leading="logo" trailing={<ClearFormButton />} />
+      {/* The key resets the scroll position and the shown errors when another report is loaded. */}
+      <ReportForm key={formId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { DraftRow } from "@/components/drafts/draft-row";
+import { ConfirmationDialog, Text, useListContentStyle } from "@/components/ui";
+import { deleteDraft, openDraft } from "@/lib/store/draft-thunks";
+import { selectReportForm } from "@/lib/store/report-form-slice";
+
+function SwipeHint() {
+  const { t } = useTranslation();
+  return (
+    <Text variant="meta" className="pt-1.5 text-center">
+      {t("report.drafts.swipeHint")}
+    </Text>
+  );
+}
+
+export function DraftList({ drafts }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const contentStyle = useListContentStyle();
+  const [deletion, setDeletion] = useState(null);
+  const isOpenInForm = useSelector((state) => selectReportForm(state).id === deletion?.draft.id);
+
+  const open = useCallback(
+    (draft) => {
+      dispatch(openDraft(draft.id));
+      router.navigate("/report");
+    },
+    [dispatch],
+  );
+  const requestDeletion = useCallback((draft, closeRow) => setDeletion({ draft, closeRow }), []);
+  const renderItem = useCallback(
+    ({ item }) => (
+      <View className="pb-2.5">
+        <DraftRow draft={item} onOpen={open} onDelete={requestDeletion} />
+      </View>
+    ),
+    [open, requestDeletion],
+  );
+
+  // The row is closed in both cases, because the list reuses it for another draft.
+  function closeDialog() {
+    deletion.closeRow();
+    setDeletion(null);
+  }
+
+  function confirmDeletion() {
+    closeDialog();
+    dispatch(deleteDraft(deletion.draft));
+  }
+
+  return (
+    <>
+      <FlashList
+        data={drafts}
+        keyExtractor={(draft) => draft.id}
+        renderItem={renderItem}
+        contentContainerStyle={contentStyle}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListFooterComponent={SwipeHint}
+      />
+      <ConfirmationDialog
+        isOpen={deletion !== null}
+        isDestructive
+        icon="trash-2"
+        title={t("report.drafts.deleteTitle")}
+        message={t(`report.drafts.${isOpenInForm ? "deleteOpenMessage" : "deleteMessage"}`)}
+        confirmLabel={t("report.drafts.deleteConfirm")}
+        cancelLabel={t("report.drafts.keep")}
+        onConfirm={confirmDeletion}
+        onCancel={closeDialog}
+      />
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { memo, useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { AddTile, PendingTile, ScreenshotTile } from "@/components/report/screenshot-tiles";
+import { Banner, ConfirmationDialog, FieldLabel, Text } from "@/components/ui";
+import { useScreenshotPicker } from "@/hooks/use-screenshot-picker";
+import { useServices } from "@/hooks/use-services";
+import { selectScreenshots } from "@/lib/store/report-form-slice";
+import { selectIsSending, selectPendingImageCount } from "@/lib/store/report-session-slice";
+import { removeScreenshot } from "@/lib/store/screenshot-thunks";
+import { MAX_SCREENSHOT_COUNT } from "@/lib/validation";
+
+export const ScreenshotStrip = memo(function ScreenshotStrip() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { linking } = useServices();
+  const screenshots = useSelector(selectScreenshots);
+  const pendingImageCount = useSelector(selectPendingImageCount);
+  const isSending = useSelector(selectIsSending);
+  const { isPermissionDenied, pickScreenshots } = useScreenshotPicker();
+  const [screenshotToRemove, setScreenshotToRemove] = useState(null);
+  const freeSlotCount = MAX_SCREENSHOT_COUNT - screenshots.length - pendingImageCount;
+
+  // A screenshot can be added again from the library; its marks cannot, so only they need a question.
+  const requestRemoval = useCallback(
+    (screenshot) => {
+      if (screenshot.marks.length > 0) {
+        setScreenshotToRemove(screenshot);
+      } else {
+        dispatch(removeScreenshot(screenshot));
+      }
+    },
+    [dispatch],
+  );
+
+  function confirmRemoval() {
+    dispatch(removeScreenshot(screenshotToRemove));
+    setScreenshotToRemove(null);
+  }
+
+  return (
+    <View>
+      <FieldLabel
+        label={t("report.screenshots.label")}
+        accessory={t("report.screenshots.counter", {
+          number: screenshots.length,
+          max: MAX_SCREENSHOT_COUNT,
+        })}
+      />
+      <View className="flex-row flex-wrap items-center">
+        {screenshots.map((screenshot, index) => (
+          <ScreenshotTile
+            key={screenshot.fileName}
+            screenshot={screenshot}
+            number={index + 1}
+            isDisabled={isSending}
+            onRemove={requestRemoval}
+          />
+        ))}
+        {Array.from({ length: pendingImageCount }, (_, index) => (
+          <PendingTile key={index} />
+        ))}
+        {freeSlotCount > 0 ? (
+          <AddTile
+            isDisabled={isSending || pendingImageCount > 0}
+            onPress={() => pickScreenshots(freeSlotCount)}
+          />
+        ) : null}
+        <Text variant="meta" className="grow basis-28 pt-2.5">
+          {t(`report.screenshots.${screenshots.length > 0 ? "markHint" : "emptyHint"}`)}
+        </Text>
+      </View>
+      {isPermissionDenied ? (
+        <View className="pt-2.5">
+          <Banner
+            tone="warning"
+            icon="lock"
+            title={t("report.screenshots.permissionDenied")}
+            message={t("report.screenshots.permissionHint")}
+            action={{
+              label: t("report.screenshots.openSettings"),
+              onPress: () => linking.openSettings(),
+            }}
+          />
+        </View>
+      ) : null}
+      <ConfirmationDialog
+        isOpen={screenshotToRemove !== null}
+        isDestructive
+        icon="trash-2"
+        title={t("report.screenshots.removeTitle")}
+        message={t("report.screenshots.removeMessage")}
+        confirmLabel={t("report.screenshots.removeConfirm")}
+        cancelLabel={t("report.drafts.keep")}
+        onConfirm={confirmRemoval}
+        onCancel={() => setScreenshotToRemove(null)}
+      />
+    </View>
+  );
+});

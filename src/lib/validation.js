@@ -1,0 +1,67 @@
+// The server applies the same rules. server/testdata/validation-cases.json keeps both in agreement.
+// Each validate function returns a field error code of the API, or null for valid input.
+
+export const URL_LIMITS = { min: 1, max: 2048 };
+export const EMAIL_LIMITS = { min: 1, max: 254 };
+export const QUESTION_LIMITS = { min: 10, max: 300 };
+export const DESCRIPTION_LIMITS = { min: 0, max: 2000 };
+export const MAX_SCREENSHOT_COUNT = 5;
+
+const LABEL_PATTERN = "[\\p{L}\\p{N}_](?:[\\p{L}\\p{M}\\p{N}_-]{0,61}[\\p{L}\\p{M}\\p{N}_])?";
+const HOST_PATTERN = `(?:${LABEL_PATTERN}\\.)+${LABEL_PATTERN}`;
+const ATOM_PATTERN = "[A-Za-z0-9!#$%&'*+/=?^_`{|}~-]+";
+
+// The groups are scheme, host, port, and the path with its query and fragment.
+const URL_REGEXP = new RegExp(
+  `^(?:(https?)://)?(${HOST_PATTERN})\\.?(:\\d{1,5})?([/?#][^\\p{Z}\\p{Cc}]*)?$`,
+  "iu",
+);
+const EMAIL_REGEXP = new RegExp(`^${ATOM_PATTERN}(?:\\.${ATOM_PATTERN})*@${HOST_PATTERN}$`, "u");
+
+/** Counts Unicode code points after trimming, as the server does. */
+export function countCharacters(text) {
+  return [...text.trim()].length;
+}
+
+/** A `min` of 0 makes the text optional. */
+export function validateLength(text, { min = 0, max = Infinity }) {
+  const length = countCharacters(text);
+  if (text.includes("\0")) {
+    return "invalid_characters";
+  }
+  if (length < min) {
+    return length === 0 ? "required" : "too_short";
+  }
+  return length > max ? "too_long" : null;
+}
+
+/** Trims a link, lowercases its scheme and host, and adds a missing https://. Other text is only trimmed. */
+export function normalizeUrl(text) {
+  const match = URL_REGEXP.exec(text.trim());
+  if (!match) {
+    return text.trim();
+  }
+  const [, scheme = "https", host, port = "", path = ""] = match;
+  return `${scheme}://${host}`.toLowerCase() + port + path;
+}
+
+export function validateUrl(text) {
+  const url = normalizeUrl(text);
+  return validateLength(url, URL_LIMITS) ?? (URL_REGEXP.test(url) ? null : "invalid_url");
+}
+
+export function validateEmail(text) {
+  const isWellFormed = EMAIL_REGEXP.test(text.trim());
+  return validateLength(text, EMAIL_LIMITS) ?? (isWellFormed ? null : "invalid_email");
+}
+
+const REPORT_FIELD_VALIDATORS = {
+  url: validateUrl,
+  question: (text) => validateLength(text, QUESTION_LIMITS),
+  description: (text) => validateLength(text, DESCRIPTION_LIMITS),
+  email: validateEmail,
+};
+
+export function validateReportField(field, text) {
+  return REPORT_FIELD_VALIDATORS[field](text);
+}
