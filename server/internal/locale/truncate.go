@@ -1,0 +1,18 @@
+package locale
+
+import "strings"
+
+// TruncateText puts text on one line and cuts it to maxLength code points, including a closing
+// ellipsis. It cuts between words unless that would drop more than half of the text.
+func TruncateText(text string, maxLength int) string {
+	text = strings.Join(strings.Fields(text), " ")
+	characters := []rune(text)
+	if len(characters) <= maxLength {
+		return text
+	}
+	prefix := string(characters[:maxLength])
+	if index := strings.LastIndexByte(prefix, ' '); index > len(prefix)/2 {
+		return strings.TrimRight(prefix[:index], ",.:;") + "…"
+	}
+	return string(characters[:maxLength-1]) + "…"
+}

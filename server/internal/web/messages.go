@@ -1,0 +1,88 @@
+package web
+
+import (
+	"fmt"
+
+	"lakmus/server/internal/locale"
+	"lakmus/server/internal/model"
+)
+
+// messages holds the pages' text as format strings. Text that the app also shows has its wording.
+var messages = map[string]locale.Text{
+	"site.description": {
+		English: "You report a doubtful claim. Experts check it against reliable sources and publish the verdict.",
+		Polish:  "Zgłaszasz wątpliwą treść. Eksperci sprawdzają ją w wiarygodnych źródłach i publikują werdykt.",
+	},
+	"site.skipLink":  {English: "Skip to content", Polish: "Przejdź do treści"},
+	"site.language":  {English: "Language", Polish: "Język"},
+	"site.verdicts":  {English: "Verdicts", Polish: "Werdykty"},
+	"site.privacy":   {English: "Privacy", Polish: "Prywatność"},
+	"site.feed":      {English: "Atom feed", Polish: "Kanał Atom"},
+	"site.links":     {English: "About this site", Polish: "O serwisie"},
+	"site.territory": {English: "en_GB", Polish: "pl_PL"},
+
+	"invitation.question": {English: "Seen something doubtful?", Polish: "Coś budzi Twoje wątpliwości?"},
+	"invitation.action":   {English: "Share it to Lakmus and we will check it.", Polish: "Udostępnij to w Lakmusie, a my sprawdzimy."},
+	"invitation.detail": {
+		English: "Send a link and a question from the app, with no account. The verdict comes by e-mail.",
+		Polish:  "Wyślij z aplikacji link i pytanie, bez zakładania konta. Werdykt dostaniesz e-mailem.",
+	},
+
+	"home.heading":       {English: "Latest verdicts", Polish: "Najnowsze werdykty"},
+	"home.categories":    {English: "Categories", Polish: "Kategorie"},
+	"home.allCategories": {English: "All", Polish: "Wszystkie"},
+	"home.pages":         {English: "Pages", Polish: "Strony"},
+	"home.older":         {English: "Older verdicts", Polish: "Starsze werdykty"},
+	"home.newest":        {English: "Newest", Polish: "Najnowsze"},
+	"home.ratings":       {English: "What the ratings mean", Polish: "Co oznaczają oceny"},
+	"home.noOlder":       {English: "There are no older verdicts.", Polish: "Nie ma starszych werdyktów."},
+	"home.empty":         {English: "No verdicts in this category yet.", Polish: "W tej kategorii nie ma jeszcze werdyktów."},
+	"home.emptyHint": {
+		English: "Seen a doubtful claim on this topic? Ask us in the app to check it.",
+		Polish:  "Masz wątpliwości w tym temacie? Zgłoś je w aplikacji.",
+	},
+
+	"verdict.claim":              {English: "The claim", Polish: "Twierdzenie"},
+	"verdict.rating":             {English: "Verdict", Polish: "Werdykt"},
+	"verdict.askedBy":            {English: "Asked by %d", Polish: "Zgłoszeń: %d"},
+	"verdict.checkedBy":          {English: "Checked by %s", Polish: "Sprawdzone przez: %s"},
+	"verdict.publisherNote":      {English: "From another publisher’s archive", Polish: "Z archiwum innej redakcji"},
+	"verdict.openInApp":          {English: "Open in app", Polish: "Otwórz w aplikacji"},
+	"verdict.question":           {English: "The question", Polish: "Pytanie"},
+	"verdict.checkedPublication": {English: "Checked publication", Polish: "Sprawdzana publikacja"},
+	"verdict.findings":           {English: "What we found", Polish: "Co ustaliliśmy"},
+	"verdict.publisherFindings":  {English: "Summary", Polish: "Podsumowanie"},
+	"verdict.sources":            {English: "Sources", Polish: "Źródła"},
+	"verdict.fullReview":         {English: "Full review", Polish: "Pełna analiza"},
+	"verdict.corrections":        {English: "Corrections", Polish: "Korekty"},
+	"verdict.corrected":          {English: "Corrected", Polish: "Po korekcie"},
+	"verdict.retracted":          {English: "Retracted", Polish: "Wycofany"},
+	"verdict.related":            {English: "More in this category", Polish: "Więcej w tej kategorii"},
+
+	"error.backToList":      {English: "Back to verdicts", Polish: "Wróć do werdyktów"},
+	"error.retry":           {English: "Try again", Polish: "Spróbuj ponownie"},
+	"verdictNotFound.title": {English: "Verdict not found", Polish: "Nie znaleziono werdyktu"},
+	"verdictNotFound.message": {
+		English: "The link may be incomplete, or the verdict is not published yet.",
+		Polish:  "Link może być niepełny albo werdykt nie został jeszcze opublikowany.",
+	},
+	"pageNotFound.title": {English: "Page not found", Polish: "Nie znaleziono strony"},
+	"pageNotFound.message": {
+		English: "There is nothing at this address. Check the link, or browse the verdicts.",
+		Polish:  "Pod tym adresem nic nie ma. Sprawdź link lub przejrzyj werdykty.",
+	},
+	"unavailable.title": {English: "Lakmus is unavailable", Polish: "Lakmus jest niedostępny"},
+	"unavailable.message": {
+		English: "We could not load this page. Try again in a moment.",
+		Polish:  "Nie udało się wczytać tej strony. Spróbuj ponownie za chwilę.",
+	},
+}
+
+// translate panics on an unknown key, which only a programming error can cause.
+func translate(language model.Locale, key string, arguments ...any) string {
+	text, exists := messages[key]
+	if !exists {
+		panic(fmt.Sprintf("messages has no key %q", key))
+	}
+	return fmt.Sprintf(text.Translate(language), arguments...)
+}
