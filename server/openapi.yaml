@@ -37,10 +37,10 @@ paths:
           schema: { type: string, maxLength: 2048 }
         - name: limit
           in: query
-          schema: { type: integer, minimum: 1, maximum: 50, default: 20, x-go-type-skip-optional-pointer: false }
+          schema: { type: integer, minimum: 1, maximum: 50, default: 20 }
         - name: page
           in: query
-          schema: { type: integer, minimum: 1, default: 1, x-go-type-skip-optional-pointer: false }
+          schema: { type: integer, minimum: 1, default: 1 }
         - $ref: "#/components/parameters/Cursor"
       responses:
         "200":
@@ -292,7 +292,7 @@ paths:
         - $ref: "#/components/parameters/Cursor"
         - name: limit
           in: query
-          schema: { type: integer, minimum: 1, maximum: 500, default: 100, x-go-type-skip-optional-pointer: false }
+          schema: { type: integer, minimum: 1, maximum: 500, default: 100 }
       responses:
         "200":
           description: The other open reports of the same publication, oldest first.
@@ -552,7 +552,6 @@ components:
         assignee:
           description: Who holds the report, with `already_assigned`.
           allOf: [{ $ref: "#/components/schemas/StaffProfile" }]
-          x-go-type-skip-optional-pointer: false
     ErrorCode:
       x-go-type: model.ErrorCode
       type: string
@@ -672,7 +671,7 @@ components:
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/VerdictCard" } }
         nextCursor: { type: string, nullable: true }
-        totalCount: { type: integer, description: Present with `q`., x-go-type-skip-optional-pointer: false }
+        totalCount: { type: integer, description: Present with `q`. }
     Verdict:
       type: object
       description: Text that a verdict lacks is an empty string.
@@ -729,7 +728,7 @@ components:
       properties:
         url: { type: string, maxLength: 2048 }
         text: { type: string, maxLength: 5000 }
-        limit: { type: integer, minimum: 1, maximum: 10, default: 3, x-go-type-skip-optional-pointer: false }
+        limit: { type: integer, minimum: 1, maximum: 10, default: 3 }
     Match:
       x-go-type: model.Match
       type: object

@@ -24,8 +24,9 @@ func (r Role) IsValid() bool {
 
 const (
 	// MaxPasswordBytes is the longest input that bcrypt reads.
-	MaxPasswordBytes     = 72
-	minPasswordLength    = 10
+	MaxPasswordBytes = 72
+	// MinPasswordLength is in Unicode code points.
+	MinPasswordLength    = 10
 	maxDisplayNameLength = 100
 )
 
@@ -101,7 +102,7 @@ func CheckPassword(password string) FieldCode {
 	switch {
 	case password == "":
 		return FieldRequired
-	case utf8.RuneCountInString(password) < minPasswordLength:
+	case utf8.RuneCountInString(password) < MinPasswordLength:
 		return FieldTooShort
 	case len(password) > MaxPasswordBytes:
 		return FieldTooLong

@@ -135,7 +135,12 @@ func (v Verdict) CheckVersion(version int) error {
 	return nil
 }
 
-// VerdictVersion is the content that a verdict had before a correction.
+// GetCurrentVersion returns the verdict's present content.
+func (v Verdict) GetCurrentVersion() VerdictVersion {
+	return VerdictVersion{VerdictID: v.ID, Version: v.Version, Content: v.VerdictContent, UpdatedAt: v.UpdatedAt}
+}
+
+// VerdictVersion is a verdict's content at one version.
 type VerdictVersion struct {
 	VerdictID uuid.UUID
 	Version   int

@@ -1,0 +1,36 @@
+// Package verdict lists, searches, matches, corrects and retracts published verdicts.
+package verdict
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"lakmus/server/internal/model"
+	"lakmus/server/internal/search"
+	"lakmus/server/internal/store"
+)
+
+// Service holds the use cases of published verdicts.
+type Service struct {
+	Store store.Store
+	Index *search.Index
+	Now   func() time.Time
+	// OnChange is called after a correction or a retraction is committed.
+	OnChange func(context.Context)
+}
+
+// ListCategories returns the categories in display order.
+func (s *Service) ListCategories(ctx context.Context) ([]model.Category, error) {
+	return s.Store.ListCategories(ctx)
+}
+
+// Get returns a published verdict. A retracted one has lost its rating and the text that argued for it.
+func (s *Service) Get(ctx context.Context, id uuid.UUID) (model.Verdict, error) {
+	verdict, err := s.Store.GetPublishedVerdict(ctx, id)
+	if verdict.Retraction != nil {
+		verdict.Value, verdict.Body, verdict.ReviewTitle, verdict.Sources = "", "", "", []model.Source{}
+	}
+	return verdict, err
+}
