@@ -16,8 +16,7 @@ module.exports = defineConfig([
     "android/",
     "ios/",
     "coverage/",
-    "playwright-report/",
-    "test-results/",
+    ".output/",
     "server/",
     "src/lib/api/schema.d.ts",
   ]),
@@ -78,8 +77,8 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.jest },
   },
   {
-    // Playwright names a fixture's callback `use`, which is not React's hook.
+    // Playwright names a fixture's callback `use`, which is not React's hook, and needs a `{}` parameter.
     files: ["e2e/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
 ]);

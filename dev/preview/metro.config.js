@@ -6,7 +6,9 @@ const { withNativeWind } = require("nativewind/metro");
 const repositoryRoot = path.resolve(__dirname, "../..");
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = [repositoryRoot];
+config.watchFolders = ["assets", "node_modules", "src"].map((name) =>
+  path.join(repositoryRoot, name),
+);
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, "src/global.css"),

@@ -3,6 +3,7 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { RootStack } from "@/components/root/root-stack";
 import { Toast } from "@/components/ui";
 import { useIncomingShare } from "@/hooks/use-incoming-share";
+import { useStaffSessionLifecycle } from "@/hooks/use-staff-session-lifecycle";
 import { useListCategoriesQuery } from "@/lib/api/verdicts-api";
 
 export { CrashScreen as ErrorBoundary } from "@/components/root/crash-screen";
@@ -13,6 +14,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function RootLayout() {
   useListCategoriesQuery(undefined, { refetchOnFocus: true });
   useIncomingShare();
+  useStaffSessionLifecycle();
 
   return (
     <>

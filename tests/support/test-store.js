@@ -1,4 +1,5 @@
 import { baseApi } from "@/lib/api/base-api";
+import { staffApi } from "@/lib/api/staff-api";
 import { createAppStore } from "@/lib/store/create-store";
 import { createTestServices } from "@tests/services";
 
@@ -19,6 +20,7 @@ export async function createTestStore({
     persistor.pause();
     // This cancels the timers that would remove unused cache entries.
     store.dispatch(baseApi.util.resetApiState());
+    store.dispatch(staffApi.util.resetApiState());
   }
   addCleanup(shutDown);
 

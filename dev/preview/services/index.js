@@ -4,7 +4,7 @@ import { imageFiles } from "./image-files";
 import { photoPicker } from "./photo-picker";
 import { shareIntent } from "./share-intent";
 
-const DEFAULT_API_PORT = 8080;
+const DEFAULT_API_URL = "http://localhost:8080";
 
 const network = {
   subscribe(listener) {
@@ -33,8 +33,8 @@ const linking = {
 /** Browser stand-ins for the services of src/lib/device. */
 export function createPreviewServices() {
   return {
-    apiBaseUrl:
-      process.env.EXPO_PUBLIC_API_URL || `http://${window.location.hostname}:${DEFAULT_API_PORT}`,
+    // Playwright sets the global, because each of its tests has a server on another port.
+    apiBaseUrl: window.LAKMUS_API_URL ?? (process.env.EXPO_PUBLIC_API_URL || DEFAULT_API_URL),
     crashReporter: { captureError: (error) => console.error(error) },
     imageFiles,
     linking,

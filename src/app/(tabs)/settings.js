@@ -6,10 +6,11 @@ import { MyReportsRow } from "@/components/my-reports/my-reports-row";
 import { PreferencesSection } from "@/components/settings/preferences-section";
 import { VersionLabel } from "@/components/settings/version-label";
 import { AppBar, ListRow, ListSection, Screen, ScrollContent } from "@/components/ui";
+import { selectStaffUser } from "@/lib/store/staff-session-slice";
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
-  const isSignedIn = useSelector((state) => Boolean(state.staffSession.token));
+  const isSignedIn = Boolean(useSelector(selectStaffUser));
 
   return (
     <Screen>

@@ -8,13 +8,14 @@ import { StaleDataBanner } from "@/components/verdicts/stale-data-banner";
 import { VerdictDetail } from "@/components/verdicts/verdict-detail";
 import { useShareVerdict } from "@/hooks/use-share-verdict";
 import { useVerdictDetail } from "@/hooks/use-verdict-detail";
+import { selectStaffUser } from "@/lib/store/staff-session-slice";
 
 const SHARE_ICON = Platform.select({ android: "share-2", default: "share" });
 
 function VerdictActions({ verdict }) {
   const { t } = useTranslation();
   const shareVerdict = useShareVerdict();
-  const isSignedIn = useSelector((state) => Boolean(state.staffSession.token));
+  const isSignedIn = Boolean(useSelector(selectStaffUser));
 
   return (
     <View className="-mr-2.5 flex-row">

@@ -77,13 +77,15 @@ export function ListRow({
   );
 }
 
-export function CheckboxRow({ isChecked, onChange, ...props }) {
+export function CheckboxRow({ isChecked, isDisabled = false, onChange, ...props }) {
   return (
     <ListRow
       role="checkbox"
       aria-checked={isChecked}
+      disabled={isDisabled}
+      titleColor={isDisabled ? "foreground-muted" : undefined}
       icon={isChecked ? "check-square" : "square"}
-      iconColor={isChecked ? "link" : "foreground-muted"}
+      iconColor={isChecked && !isDisabled ? "link" : "foreground-muted"}
       accessory="none"
       onPress={() => onChange(!isChecked)}
       {...props}

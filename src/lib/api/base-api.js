@@ -7,7 +7,7 @@ function getAuthorizationHeaders(url, state) {
   return token && url.startsWith("/staff/") ? { Authorization: `Bearer ${token}` } : {};
 }
 
-async function sendRequest(config, { extra, getState, signal }) {
+export async function axiosBaseQuery(config, { extra, getState, signal }) {
   try {
     const response = await extra.httpClient.request({
       signal,
@@ -26,7 +26,7 @@ async function sendRequest(config, { extra, getState, signal }) {
 
 /** Each feature injects its endpoints. An endpoint's `query` returns an axios request config. */
 export const baseApi = createApi({
-  baseQuery: sendRequest,
+  baseQuery: axiosBaseQuery,
   tagTypes: ["Verdict"],
   refetchOnReconnect: true,
   endpoints: () => ({}),

@@ -4,17 +4,14 @@ import "intl-pluralrules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import * as en from "./en";
-import * as pl from "./pl";
-
-export const TRANSLATIONS = { en: { ...en }, pl: { ...pl } };
+import { resources } from "./resources";
 
 const DEFAULT_LANGUAGE = "en";
 
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { en: { translation: TRANSLATIONS.en }, pl: { translation: TRANSLATIONS.pl } },
+  resources,
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
   initAsync: false,
@@ -25,6 +22,6 @@ i18n.use(initReactI18next).init({
 /** Resolves the preference "system" to the first of `deviceLocales` that has a translation. */
 export function resolveLanguage(preference, deviceLocales) {
   if (preference !== "system") return preference;
-  const locale = deviceLocales.find(({ languageCode }) => languageCode in TRANSLATIONS);
+  const locale = deviceLocales.find(({ languageCode }) => languageCode in resources);
   return locale?.languageCode ?? DEFAULT_LANGUAGE;
 }

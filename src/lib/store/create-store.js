@@ -5,6 +5,7 @@ import { persistStore } from "redux-persist";
 
 import { baseApi } from "@/lib/api/base-api";
 import { createHttpClient } from "@/lib/api/http-client";
+import { staffApi } from "@/lib/api/staff-api";
 
 import { connectivityChanged, selectIsOnline } from "./connectivity-slice";
 import { createPersistence } from "./persistence";
@@ -51,7 +52,7 @@ export async function createAppStore(services) {
         // Both development checks walk the whole state on each action, which stalls a long list.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(baseApi.middleware, staffApi.middleware),
   });
 
   let persistor;

@@ -59,7 +59,7 @@ export const settings = {
       true: "It is accurate and leaves out nothing important.",
       mostly_true: "A number, a date or a detail is off, which doesn't change the meaning.",
       misleading:
-        "Context is missing, a real photo or quote is misplaced, or the conclusion doesn't follow.",
+        "A real photo or quote is about something else, or the conclusion doesn't follow.",
       false: "It is made up, altered or disproved by the evidence.",
       unverifiable: "The data doesn't exist or isn't public. That makes it neither true nor false.",
     },

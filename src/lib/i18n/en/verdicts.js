@@ -8,10 +8,10 @@ export const verdicts = {
   },
   summaries: {
     true: "Reliable sources confirm this claim.",
-    mostly_true: "The core of this claim holds, but some details do not.",
-    misleading: "This claim uses facts in a way that gives a false impression.",
+    mostly_true: "The claim is accurate, apart from minor details.",
+    misleading: "The claim distorts the facts or leaves out important context.",
     false: "Reliable sources contradict this claim.",
-    unverifiable: "No reliable source confirms or contradicts this claim.",
+    unverifiable: "There is not enough evidence to confirm or refute this claim.",
   },
   askedBy_one: "Asked by {{count}}",
   askedBy_other: "Asked by {{count}}",

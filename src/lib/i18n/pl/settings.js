@@ -59,7 +59,7 @@ export const settings = {
       true: "Jest zgodne z faktami i nie pomija niczego istotnego.",
       mostly_true: "Liczba, data lub szczegół są nieścisłe, ale nie zmienia to sensu.",
       misleading:
-        "Brakuje kontekstu, prawdziwe zdjęcie lub cytat dotyczy czegoś innego albo wniosek nie wynika z danych.",
+        "Prawdziwe zdjęcie lub cytat dotyczy czegoś innego albo wniosek nie wynika z danych.",
       false: "Zostało zmyślone, przerobione albo obalają je dowody.",
       unverifiable:
         "Dane nie istnieją lub nie są publiczne. Nie przesądza to o prawdzie ani fałszu.",

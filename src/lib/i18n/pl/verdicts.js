@@ -8,10 +8,10 @@ export const verdicts = {
   },
   summaries: {
     true: "Wiarygodne źródła potwierdzają to twierdzenie.",
-    mostly_true: "Sedno twierdzenia się zgadza, ale niektóre szczegóły nie.",
-    misleading: "Twierdzenie przedstawia fakty tak, że tworzą fałszywy obraz.",
+    mostly_true: "Twierdzenie jest prawdziwe z wyjątkiem drobnych szczegółów.",
+    misleading: "Twierdzenie zniekształca fakty lub pomija ważny kontekst.",
     false: "Wiarygodne źródła przeczą temu twierdzeniu.",
-    unverifiable: "Żadne wiarygodne źródło nie potwierdza ani nie obala tego twierdzenia.",
+    unverifiable: "Brakuje dowodów, by potwierdzić lub obalić to twierdzenie.",
   },
   askedBy_one: "Pytała {{count}} osoba",
   askedBy_few: "Pytały {{count}} osoby",
