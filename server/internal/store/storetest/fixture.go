@@ -1,7 +1,9 @@
 package storetest
 
 import (
+	"context"
 	"crypto/rand"
+	"sync"
 	"testing"
 	"time"
 
@@ -74,4 +76,33 @@ func Write(t testing.TB, target store.Store, run func(store.Transaction) error) 
 	if err := target.RunInTransaction(t.Context(), run); err != nil {
 		t.Fatal(err)
 	}
+}
+
+// HoldTransaction calls run in a transaction, and keeps that open until commit is called or the test ends.
+func HoldTransaction(t testing.TB, target store.Store, run func(store.Transaction) error) (commit func()) {
+	t.Helper()
+	held, released, finished := make(chan struct{}), make(chan struct{}), make(chan error, 1)
+	go func() {
+		finished <- target.RunInTransaction(context.WithoutCancel(t.Context()), func(tx store.Transaction) error {
+			if err := run(tx); err != nil {
+				return err
+			}
+			close(held)
+			<-released
+			return nil
+		})
+	}()
+	select {
+	case <-held:
+	case err := <-finished:
+		t.Fatal(err)
+	}
+	commit = sync.OnceFunc(func() {
+		close(released)
+		if err := <-finished; err != nil {
+			t.Error(err)
+		}
+	})
+	t.Cleanup(commit)
+	return commit
 }
