@@ -33,19 +33,19 @@ func (v variants) add(words []string, quality float32) {
 	}
 }
 
-// findVariants returns word's inflections in the field and, if isUnfinished, its completions.
-func (f *field) findVariants(word string, isUnfinished bool) variants {
+// findVariants returns word's indexed inflections and, if isUnfinished, its completions.
+func (x *Index) findVariants(word string, isUnfinished bool) variants {
 	found := variants{}
-	found.add(f.selectKnown([]string{word}), exactQuality)
-	found.add(f.selectKnown(generateInflections(word)), inflectionQuality)
+	found.add(x.selectKnown([]string{word}), exactQuality)
+	found.add(x.selectKnown(generateInflections(word)), inflectionQuality)
 	if isUnfinished {
-		found.add(f.findTerms(func(term string) bool { return strings.HasPrefix(term, word) }), completionQuality)
+		found.add(x.findWords(func(term string) bool { return strings.HasPrefix(term, word) }), completionQuality)
 	}
 	return found
 }
 
-// findCorrections returns the words in the field that word can stand for if it has one typo.
-func (f *field) findCorrections(word string, isUnfinished bool) variants {
+// findCorrections returns the indexed words that word can stand for if it has one typo.
+func (x *Index) findCorrections(word string, isUnfinished bool) variants {
 	found := variants{}
 	length := utf8.RuneCountInString(word)
 	if length < minCorrectionLength-1 || length > maxCorrectionLength || strings.ContainsFunc(word, unicode.IsDigit) {
@@ -54,12 +54,12 @@ func (f *field) findCorrections(word string, isUnfinished bool) variants {
 	edits := generateEdits(word)
 	isLoose := length >= minLooseCorrectionLength
 	for _, edit := range edits {
-		if isLoose || (f.contains(edit) && utf8.RuneCountInString(edit) >= minCorrectionLength) {
-			found.add(f.selectKnown(generateInflections(edit)), correctionQuality)
+		if isLoose || (x.words.contains(edit) && utf8.RuneCountInString(edit) >= minCorrectionLength) {
+			found.add(x.selectKnown(generateInflections(edit)), correctionQuality)
 		}
 	}
-	if len(found) == 0 && isLoose && isUnfinished {
-		found.add(f.findTerms(newPrefixMatcher(edits, len(word))), correctionQuality)
+	if isLoose && isUnfinished {
+		found.add(x.findWords(newPrefixMatcher(edits, len(word))), correctionQuality)
 	}
 	return found
 }
@@ -98,13 +98,13 @@ func generateEdits(word string) []string {
 }
 
 // selectKnown removes from terms, in place, those that no document contains.
-func (f *field) selectKnown(terms []string) []string {
-	return slices.DeleteFunc(terms, func(term string) bool { return !f.contains(term) })
+func (x *Index) selectKnown(terms []string) []string {
+	return slices.DeleteFunc(terms, func(term string) bool { return !x.words.contains(term) })
 }
 
-func (f *field) findTerms(isMatch func(string) bool) []string {
+func (x *Index) findWords(isMatch func(string) bool) []string {
 	var terms []string
-	for term := range f.postings {
+	for term := range x.words.postings {
 		if isMatch(term) {
 			terms = append(terms, term)
 		}

@@ -3,7 +3,6 @@
 package search
 
 import (
-	"cmp"
 	"slices"
 	"strings"
 	"sync"
@@ -22,9 +21,9 @@ type Index struct {
 	freeSlots []slot
 
 	// Match ranks by stems and grams. Search looks up whole words.
-	stems *field
-	grams *field
-	words *field
+	stems *field[string]
+	grams *field[gram]
+	words *field[string]
 }
 
 type document struct {
@@ -37,7 +36,12 @@ type document struct {
 
 // NewIndex returns an empty index.
 func NewIndex() *Index {
-	return &Index{slotByID: map[uuid.UUID]slot{}, stems: newField(), grams: newField(), words: newField()}
+	return &Index{
+		slotByID: map[uuid.UUID]slot{},
+		stems:    newField[string](),
+		grams:    newField[gram](),
+		words:    newField[string](),
+	}
 }
 
 // Apply adds, replaces and removes documents according to changes, which are ordered by revision.
@@ -73,11 +77,18 @@ func (x *Index) getRevision() int64 {
 }
 
 func (x *Index) addDocument(change model.VerdictChange) {
-	text := strings.Join(tokenize(change.ClaimTitle+"\n"+change.ReviewTitle), " ")
+	words := tokenize(change.ClaimTitle + "\n" + change.ReviewTitle)
 	target := x.allocateSlot()
 	x.slotByID[change.ID] = target
-	x.documents[target] = document{id: change.ID, revision: change.Revision, categoryID: change.CategoryID, text: text}
-	x.updateFields(target, (*field).add)
+	x.documents[target] = document{
+		id:         change.ID,
+		revision:   change.Revision,
+		categoryID: change.CategoryID,
+		text:       strings.Join(words, " "),
+	}
+	x.stems.add(target, extractStems(words))
+	x.grams.add(target, extractGrams(words))
+	x.words.add(target, words)
 }
 
 func (x *Index) removeDocument(id uuid.UUID) {
@@ -85,18 +96,13 @@ func (x *Index) removeDocument(id uuid.UUID) {
 	if !exists {
 		return
 	}
-	x.updateFields(target, (*field).remove)
+	words := strings.Fields(x.documents[target].text)
+	x.stems.remove(target, extractStems(words))
+	x.grams.remove(target, extractGrams(words))
+	x.words.remove(target, words)
 	delete(x.slotByID, id)
 	x.documents[target] = document{}
 	x.freeSlots = append(x.freeSlots, target)
-}
-
-// updateFields calls update with each field and that field's terms for the document in target.
-func (x *Index) updateFields(target slot, update func(*field, slot, []string)) {
-	words := strings.Fields(x.documents[target].text)
-	update(x.stems, target, extractStems(words))
-	update(x.grams, target, extractGrams(words))
-	update(x.words, target, words)
 }
 
 func (x *Index) allocateSlot() slot {
@@ -107,19 +113,4 @@ func (x *Index) allocateSlot() slot {
 	}
 	x.documents = append(x.documents, document{})
 	return slot(len(x.documents) - 1)
-}
-
-// candidate is a document with its score for one query.
-type candidate struct {
-	slot  slot
-	score float32
-}
-
-// compareCandidates orders by score, then by latest revision. Slots differ between replicas, so they
-// must not affect the order.
-func (x *Index) compareCandidates(a, b candidate) int {
-	if a.score != b.score {
-		return cmp.Compare(b.score, a.score)
-	}
-	return cmp.Compare(x.documents[b.slot].revision, x.documents[a.slot].revision)
 }

@@ -109,8 +109,8 @@ func cutEnding(word, ending string) (stem string, ok bool) {
 	return stem, ok && utf8.RuneCountInString(stem) >= minStemLength
 }
 
-func newSet(members []string) map[string]bool {
-	set := make(map[string]bool, len(members))
+func newSet[Member comparable](members []Member) map[Member]bool {
+	set := make(map[Member]bool, len(members))
 	for _, member := range members {
 		set[member] = true
 	}

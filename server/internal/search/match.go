@@ -14,6 +14,11 @@ const (
 	// gramIDFExponent discounts common grams, of which every post has many.
 	gramIDFExponent = 1.5
 
+	// A post of more than maxWholePostWords is matched by one of its overlapping passages.
+	maxWholePostWords = 100
+	passageWords      = 60
+	passageStep       = passageWords / 2
+
 	// minCandidateCount makes a result's strength independent of the caller's limit.
 	minCandidateCount = 20
 )
@@ -31,7 +36,7 @@ func (x *Index) Match(text string, limit int) []Result {
 	x.mutex.RLock()
 	defer x.mutex.RUnlock()
 
-	post := extractTerms(words)
+	post := x.selectPassage(words)
 	candidates := x.rankByText(post, max(limit, minCandidateCount))
 	strongSlots := x.selectStrong(post, candidates)
 	var results []Result
@@ -46,7 +51,7 @@ func (x *Index) Match(text string, limit int) []Result {
 // textTerms is a text in the terms of the two fields that rank it.
 type textTerms struct {
 	stems []string
-	grams []string
+	grams []gram
 }
 
 func extractTerms(words []string) textTerms {
@@ -57,20 +62,40 @@ func (x *Index) getTerms(c candidate) textTerms {
 	return extractTerms(strings.Fields(x.documents[c.slot].text))
 }
 
+// selectPassage returns the part of a long post that best matches any one claim, or all of a short
+// post. A whole article shares words with many claims by chance, which buries the claim it makes.
+func (x *Index) selectPassage(words []string) textTerms {
+	if len(words) <= maxWholePostWords {
+		return extractTerms(words)
+	}
+	var bestPassage []string
+	var bestScore float32
+	for start := 0; start+passageStep < len(words); start += passageStep {
+		passage := words[start:min(start+passageWords, len(words))]
+		if _, score := x.stems.score(removeDuplicates(extractStems(passage)), stemIDFExponent); score > bestScore {
+			bestPassage, bestScore = passage, score
+		}
+	}
+	return extractTerms(bestPassage)
+}
+
 // rankByText returns the count best documents for post, best first.
 func (x *Index) rankByText(post textTerms, count int) []candidate {
-	stemScores := x.stems.score(post.stems, stemIDFExponent)
-	gramScores := x.grams.score(post.grams, gramIDFExponent)
-
-	best := make([]candidate, 0, count+1)
+	stemScores, bestStemScore := x.stems.score(post.stems, stemIDFExponent)
+	gramScores, bestGramScore := x.grams.score(post.grams, gramIDFExponent)
+	best := x.newRanking(count)
 	for i := range x.documents {
-		next := candidate{slot(i), stemShare*stemScores[i] + (1-stemShare)*gramScores[i]}
-		if next.score == 0 || (len(best) == count && next.score < best[count-1].score) {
-			continue
+		score := stemShare*divideOrZero(stemScores[i], bestStemScore) + (1-stemShare)*divideOrZero(gramScores[i], bestGramScore)
+		if score > 0 {
+			best.add(candidate{slot(i), score})
 		}
-		rank, _ := slices.BinarySearchFunc(best, next, x.compareCandidates)
-		best = slices.Insert(best, rank, next)
-		best = best[:min(len(best), count)]
 	}
-	return best
+	return best.list()
+}
+
+func divideOrZero(dividend, divisor float32) float32 {
+	if divisor == 0 {
+		return 0
+	}
+	return dividend / divisor
 }

@@ -35,20 +35,26 @@ func (x *Index) Search(query, categoryID string, offset, limit int) (ids []uuid.
 
 	candidates := x.findByKeywords(words)
 	if len(words) >= minPostWords {
-		candidates = x.addStrongMatches(candidates, extractTerms(words))
+		candidates = x.addStrongMatches(candidates, x.selectPassage(words))
 	}
 	if categoryID != "" {
 		candidates = slices.DeleteFunc(candidates, func(c candidate) bool {
 			return x.documents[c.slot].categoryID != categoryID
 		})
 	}
-	slices.SortFunc(candidates, x.compareCandidates)
+	totalCount = len(candidates)
+	if offset < 0 || offset >= totalCount || limit <= 0 {
+		return nil, totalCount
+	}
 
-	page := candidates[min(max(offset, 0), len(candidates)):]
-	for _, c := range page[:min(max(limit, 0), len(page))] {
+	best := x.newRanking(offset + min(limit, totalCount))
+	for _, c := range candidates {
+		best.add(c)
+	}
+	for _, c := range best.list()[offset:] {
 		ids = append(ids, x.documents[c.slot].id)
 	}
-	return ids, len(candidates)
+	return ids, totalCount
 }
 
 // addStrongMatches adds the strong matches of post to candidates, with the highest score.
@@ -76,9 +82,9 @@ func (x *Index) expandQuery(words []string) []queryWord {
 	var expanded []queryWord
 	for _, word := range distinctWords[:min(len(distinctWords), maxQueryWords)] {
 		isUnfinished := word == words[len(words)-1]
-		found := x.words.findVariants(word, isUnfinished)
+		found := x.findVariants(word, isUnfinished)
 		if len(found) == 0 && !stopWords[word] && correctedCount < maxCorrectedWords {
-			found = x.words.findCorrections(word, isUnfinished)
+			found = x.findCorrections(word, isUnfinished)
 			correctedCount++
 		}
 		expanded = append(expanded, queryWord{variants: found, isKeyword: hasOnlyStopWords || !stopWords[word]})

@@ -5,32 +5,50 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/text/unicode/norm"
 )
 
 const gramLength = 4
 
+type gram [gramLength]rune
+
 var (
 	urlPattern = regexp.MustCompile(`(?i)(?:https?://|\bwww\.|pic\.(?:twitter|x)\.com/)[^\s\pZ]+`)
 	tagPattern = regexp.MustCompile(`[#@][\pL\pN_]+`)
-	// tagBoundaries capture both sides of a word boundary, as in "#StopNATOWar2024".
+	// tagBoundaries capture both sides of a word boundary, as in "#StopNATOWar".
 	tagBoundaries = []*regexp.Regexp{
 		regexp.MustCompile(`(\p{Ll})(\p{Lu})`),
 		regexp.MustCompile(`(\p{Lu})(\p{Lu}\p{Ll})`),
-		regexp.MustCompile(`(\pL\pL)(\pN)`),
 	}
 )
 
 // tokenize returns the words of text in lowercase and without diacritics. It drops URLs and splits
 // hashtags and handles into their words.
 func tokenize(text string) []string {
-	text = urlPattern.ReplaceAllString(text, " ")
-	text = tagPattern.ReplaceAllStringFunc(text, splitTag)
+	// Most claims have no URL and no tag, and these checks are far cheaper than the patterns.
+	if strings.Contains(text, "/") || strings.Contains(strings.ToLower(text), "www.") {
+		text = urlPattern.ReplaceAllString(text, " ")
+	}
+	if strings.ContainsAny(text, "#@") {
+		text = tagPattern.ReplaceAllStringFunc(text, splitTag)
+	}
 	text = strings.Map(foldRune, norm.NFKD.String(text))
-	return strings.FieldsFunc(text, func(r rune) bool {
-		return !unicode.IsLetter(r) && !unicode.IsDigit(r) && !unicode.IsMark(r)
-	})
+	var words []string
+	for word := range strings.FieldsFuncSeq(text, isSeparator) {
+		// "covid19" is also written "covid-19". "co2" and "g20" stay whole.
+		if name := strings.TrimRightFunc(word, unicode.IsDigit); name != word && utf8.RuneCountInString(name) > 2 {
+			words = append(words, name, word[len(name):])
+		} else {
+			words = append(words, word)
+		}
+	}
+	return words
+}
+
+func isSeparator(r rune) bool {
+	return !unicode.IsLetter(r) && !unicode.IsDigit(r) && !unicode.IsMark(r)
 }
 
 func splitTag(tag string) string {
@@ -54,17 +72,11 @@ func foldRune(r rune) rune {
 
 // extractGrams returns every run of gramLength characters in words, spaces included. Grams that
 // span two words reward a shared phrase.
-func extractGrams(words []string) []string {
-	text := " " + strings.Join(words, " ") + " "
-	offsets := make([]int, 0, len(text)+1)
-	for offset := range text {
-		offsets = append(offsets, offset)
-	}
-	offsets = append(offsets, len(text))
-
-	grams := make([]string, 0, len(offsets))
-	for i := gramLength; i < len(offsets); i++ {
-		grams = append(grams, text[offsets[i-gramLength]:offsets[i]])
+func extractGrams(words []string) []gram {
+	runes := []rune(" " + strings.Join(words, " ") + " ")
+	grams := make([]gram, 0, len(runes))
+	for end := gramLength; end <= len(runes); end++ {
+		grams = append(grams, gram(runes[end-gramLength:end]))
 	}
 	return grams
 }
@@ -81,9 +93,9 @@ func extractStems(words []string) []string {
 }
 
 // removeDuplicates keeps the first occurrence of each term, in a new slice.
-func removeDuplicates(terms []string) []string {
-	isSeen := make(map[string]bool, len(terms))
-	return slices.DeleteFunc(slices.Clone(terms), func(term string) bool {
+func removeDuplicates[Term comparable](terms []Term) []Term {
+	isSeen := make(map[Term]bool, len(terms))
+	return slices.DeleteFunc(slices.Clone(terms), func(term Term) bool {
 		isDuplicate := isSeen[term]
 		isSeen[term] = true
 		return isDuplicate
