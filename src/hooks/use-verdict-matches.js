@@ -60,7 +60,7 @@ function getMatchKey(matches) {
  * `focusedField`, because that would move the text being typed: a new card goes below that field,
  * and a card above it keeps its content until focus leaves.
  *
- * @returns {{ matches: import("@/lib/api/schema").components["schemas"]["VerdictMatch"][], field: ?string }}
+ * @returns {{ matches: import("@/lib/api/schema").components["schemas"]["Match"][], field: ?string }}
  */
 export function useVerdictMatches(focusedField) {
   const matches = useMatches();

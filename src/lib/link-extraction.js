@@ -1,5 +1,7 @@
 import { LinkifyIt } from "linkify-it";
 
+const ENCLOSING_PAIRS = ["()", "[]", "<>", '""', "„”", "“”"];
+
 const linkify = new LinkifyIt({ fuzzyLink: true, urlAuth: true }).add("ftp:", null).add("//", null);
 
 // A link without a scheme needs "www." or a path: "Onet.pl: headline" only names the publisher.
@@ -13,10 +15,16 @@ function findLink(text) {
   return matches.find(({ schema }) => schema.startsWith("http")) ?? matches.find(isSchemelessLink);
 }
 
+// Closes the gap that the link leaves: its brackets or quotes go, and one separator stays.
 function joinText(before, after) {
-  const gap = before.slice(before.trimEnd().length) + after.slice(0, after.search(/\S|$/));
-  const separator = gap.includes("\n") ? "\n" : gap.slice(0, 1);
-  return `${before.trimEnd()}${separator}${after.trimStart()}`.trim();
+  if (ENCLOSING_PAIRS.includes(`${before.at(-1)}${after.at(0)}`)) {
+    return joinText(before.slice(0, -1), after.slice(1));
+  }
+  const start = before.trimEnd();
+  const end = after.trimStart();
+  const gap = before.slice(start.length) + after.slice(0, after.length - end.length);
+  const space = /^[.,!?]/.test(after) ? "" : " ";
+  return `${start}${gap.includes("\n") ? "\n" : space}${end}`.trim();
 }
 
 /**

@@ -18,9 +18,14 @@ const URL_REGEXP = new RegExp(
 );
 const EMAIL_REGEXP = new RegExp(`^${ATOM_PATTERN}(?:\\.${ATOM_PATTERN})*@${HOST_PATTERN}$`, "u");
 
+// The server also counts U+0085 as white space, which String.trim does not.
+function trimText(text) {
+  return text.replaceAll("\u0085", " ").trim();
+}
+
 /** Counts Unicode code points after trimming, as the server does. */
 export function countCharacters(text) {
-  return [...text.trim()].length;
+  return [...trimText(text)].length;
 }
 
 /** A `min` of 0 makes the text optional. */
@@ -37,9 +42,9 @@ export function validateLength(text, { min = 0, max = Infinity }) {
 
 /** Trims a link, lowercases its scheme and host, and adds a missing https://. Other text is only trimmed. */
 export function normalizeUrl(text) {
-  const match = URL_REGEXP.exec(text.trim());
+  const match = URL_REGEXP.exec(trimText(text));
   if (!match) {
-    return text.trim();
+    return trimText(text);
   }
   const [, scheme = "https", host, port = "", path = ""] = match;
   return `${scheme}://${host}`.toLowerCase() + port + path;
@@ -51,7 +56,7 @@ export function validateUrl(text) {
 }
 
 export function validateEmail(text) {
-  const isWellFormed = EMAIL_REGEXP.test(text.trim());
+  const isWellFormed = EMAIL_REGEXP.test(trimText(text));
   return validateLength(text, EMAIL_LIMITS) ?? (isWellFormed ? null : "invalid_email");
 }
 

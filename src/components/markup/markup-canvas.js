@@ -105,6 +105,7 @@ export function MarkupCanvas({ width, height, ...surfaceProps }) {
     <ImageViewport
       imageWidth={width}
       imageHeight={height}
+      testID="markup-canvas"
       aria-label={t("report.markup.canvasLabel", { count: marks.length })}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>

@@ -39,7 +39,7 @@ export async function uploadImage(httpClient, filePart, onProgress) {
 }
 
 /**
- * @param {Schemas["ReportSubmission"]} submission
+ * @param {Schemas["Submission"]} submission
  * @returns {Promise<{ refCode: string, isRepeat: boolean }>} `isRepeat` is true when the server
  * already had a report with this id, and so ignored the content.
  */
