@@ -39,7 +39,7 @@ func buildVerdict(review node, options Options) (model.Verdict, error) {
 	}
 
 	checkedURL := findCheckedURL(review, reviewURL)
-	sourceTitle := cmp.Or(locale.TruncateText(reviewTitle, model.MaxSourceTitleLength), model.ExtractHost(reviewURL))
+	sourceTitle := cmp.Or(locale.TruncateText(reviewTitle, model.MaxSourceTitleLength), extractSiteName(reviewURL))
 	verdict := model.Verdict{
 		ID:      uuid.New(),
 		State:   model.StatePublished,
@@ -135,9 +135,8 @@ func findCheckedURL(review node, reviewURL string) string {
 
 // findPublisher returns the publisher, else an author that is no person, else the review's site.
 func findPublisher(review node, reviewURL string) *model.Publisher {
-	host := model.ExtractHost(reviewURL)
 	scheme, _, _ := strings.Cut(reviewURL, "://")
-	publisher := &model.Publisher{Name: strings.TrimPrefix(host, "www."), URL: scheme + "://" + host}
+	publisher := &model.Publisher{Name: extractSiteName(reviewURL), URL: scheme + "://" + model.ExtractHost(reviewURL)}
 	for _, candidate := range slices.Concat(review.listNodes("publisher", "name"), review.listNodes("author", "name")) {
 		name, code := model.CleanText(candidate.getText("name"), 1, maxPublisherNameLength)
 		if code != "" || candidate.hasType("Person") {
@@ -150,6 +149,10 @@ func findPublisher(review node, reviewURL string) *model.Publisher {
 		break
 	}
 	return publisher
+}
+
+func extractSiteName(link string) string {
+	return strings.TrimPrefix(model.ExtractHost(link), "www.")
 }
 
 func getFirstNode(nodes []node) node {

@@ -3,6 +3,9 @@ package web
 import (
 	"fmt"
 
+	"golang.org/x/text/feature/plural"
+	textlanguage "golang.org/x/text/language"
+
 	"lakmus/server/internal/locale"
 	"lakmus/server/internal/model"
 )
@@ -21,11 +24,11 @@ var messages = map[string]locale.Text{
 	"site.links":     {English: "About this site", Polish: "O serwisie"},
 	"site.territory": {English: "en_GB", Polish: "pl_PL"},
 
-	"invitation.question": {English: "Seen something doubtful?", Polish: "Coś budzi Twoje wątpliwości?"},
-	"invitation.action":   {English: "Share it to Lakmus and we will check it.", Polish: "Udostępnij to w Lakmusie, a my sprawdzimy."},
+	"invitation.question": {English: "Seen something doubtful?", Polish: "Coś budzi wątpliwości?"},
+	"invitation.action":   {English: "Share it to Lakmus and we will check it.", Polish: "Udostępnij to Lakmusowi, a my sprawdzimy."},
 	"invitation.detail": {
-		English: "Send a link and a question from the app, with no account. The verdict comes by e-mail.",
-		Polish:  "Wyślij z aplikacji link i pytanie, bez zakładania konta. Werdykt dostaniesz e-mailem.",
+		English: "Send a link and a question from the app, with no account. The verdict comes by e\u2011mail.",
+		Polish:  "Wyślij z aplikacji link i pytanie, bez zakładania konta. Werdykt dostaniesz e\u2011mailem.",
 	},
 
 	"home.heading":       {English: "Latest verdicts", Polish: "Najnowsze werdykty"},
@@ -39,23 +42,24 @@ var messages = map[string]locale.Text{
 	"home.empty":         {English: "No verdicts in this category yet.", Polish: "W tej kategorii nie ma jeszcze werdyktów."},
 	"home.emptyHint": {
 		English: "Seen a doubtful claim on this topic? Ask us in the app to check it.",
-		Polish:  "Masz wątpliwości w tym temacie? Zgłoś je w aplikacji.",
+		Polish:  "Widzisz wątpliwe twierdzenie na ten temat? Zgłoś je w aplikacji.",
 	},
 
-	"verdict.claim":              {English: "The claim", Polish: "Twierdzenie"},
 	"verdict.rating":             {English: "Verdict", Polish: "Werdykt"},
-	"verdict.askedBy":            {English: "Asked by %d", Polish: "Zgłoszeń: %d"},
-	"verdict.checkedBy":          {English: "Checked by %s", Polish: "Sprawdzone przez: %s"},
-	"verdict.publisherNote":      {English: "From another publisher’s archive", Polish: "Z archiwum innej redakcji"},
+	"verdict.askedByFew":         {English: "Asked by %d", Polish: "Pytały %d osoby"},
+	"verdict.askedByMany":        {English: "Asked by %d", Polish: "Pytało %d osób"},
+	"verdict.retractedOn":        {English: "This verdict was withdrawn on %s.", Polish: "Ten werdykt wycofano %s."},
+	"verdict.checkedBy":          {English: "Checked by %s", Polish: "Weryfikacja: %s"},
+	"verdict.publisherNote":      {English: "This is their verdict, not the Lakmus team's.", Polish: "To werdykt tej redakcji, a nie zespołu Lakmusa."},
 	"verdict.openInApp":          {English: "Open in app", Polish: "Otwórz w aplikacji"},
 	"verdict.question":           {English: "The question", Polish: "Pytanie"},
 	"verdict.checkedPublication": {English: "Checked publication", Polish: "Sprawdzana publikacja"},
 	"verdict.findings":           {English: "What we found", Polish: "Co ustaliliśmy"},
-	"verdict.publisherFindings":  {English: "Summary", Polish: "Podsumowanie"},
+	"verdict.publisherFindings":  {English: "What %s found", Polish: "Ustalenia: %s"},
 	"verdict.sources":            {English: "Sources", Polish: "Źródła"},
-	"verdict.fullReview":         {English: "Full review", Polish: "Pełna analiza"},
+	"verdict.fullReview":         {English: "Read the full review", Polish: "Przeczytaj całą analizę"},
 	"verdict.corrections":        {English: "Corrections", Polish: "Korekty"},
-	"verdict.corrected":          {English: "Corrected", Polish: "Po korekcie"},
+	"verdict.corrected":          {English: "Corrected %s", Polish: "Korekta: %s"},
 	"verdict.retracted":          {English: "Retracted", Polish: "Wycofany"},
 	"verdict.related":            {English: "More in this category", Polish: "Więcej w tej kategorii"},
 
@@ -63,7 +67,7 @@ var messages = map[string]locale.Text{
 	"error.retry":           {English: "Try again", Polish: "Spróbuj ponownie"},
 	"verdictNotFound.title": {English: "Verdict not found", Polish: "Nie znaleziono werdyktu"},
 	"verdictNotFound.message": {
-		English: "The link may be incomplete, or the verdict is not published yet.",
+		English: "The link may be incomplete, or the verdict isn't published yet.",
 		Polish:  "Link może być niepełny albo werdykt nie został jeszcze opublikowany.",
 	},
 	"pageNotFound.title": {English: "Page not found", Polish: "Nie znaleziono strony"},
@@ -73,7 +77,7 @@ var messages = map[string]locale.Text{
 	},
 	"unavailable.title": {English: "Lakmus is unavailable", Polish: "Lakmus jest niedostępny"},
 	"unavailable.message": {
-		English: "We could not load this page. Try again in a moment.",
+		English: "We couldn't load this page. Try again in a moment.",
 		Polish:  "Nie udało się wczytać tej strony. Spróbuj ponownie za chwilę.",
 	},
 }
@@ -85,4 +89,12 @@ func translate(language model.Locale, key string, arguments ...any) string {
 		panic(fmt.Sprintf("messages has no key %q", key))
 	}
 	return fmt.Sprintf(text.Translate(language), arguments...)
+}
+
+// describeReportCount says how many people asked, for a reportCount above 1.
+func describeReportCount(language model.Locale, reportCount int) string {
+	if plural.Cardinal.MatchPlural(textlanguage.Make(string(language)), reportCount, 0, 0, 0, 0) == plural.Few {
+		return translate(language, "verdict.askedByFew", reportCount)
+	}
+	return translate(language, "verdict.askedByMany", reportCount)
 }

@@ -43,18 +43,18 @@ func parseTemplates() map[templateKey]*template.Template {
 
 func buildTemplateFunctions(language model.Locale) template.FuncMap {
 	return template.FuncMap{
-		"t":               func(key string, arguments ...any) string { return translate(language, key, arguments...) },
-		"describeRating":  func(value model.Rating) locale.Rating { return locale.DescribeRating(language, value) },
-		"getRoleName":     func(role model.Role) string { return locale.GetRoleName(language, role) },
-		"getCategoryName": func(category model.Category) string { return locale.GetCategoryName(language, category) },
-		"formatDate":      func(instant time.Time) string { return locale.FormatDate(language, instant) },
-		"formatTimestamp": formatTimestamp,
-		"buildAssetPath":  buildAssetPath,
-		"countCharacters": utf8.RuneCountInString,
-		"describeSource":  describeSource,
-		"extractHost":     extractDisplayHost,
-		"splitParagraphs": splitParagraphs,
-		"truncateText":    locale.TruncateText,
+		"t":                   func(key string, arguments ...any) string { return translate(language, key, arguments...) },
+		"describeRating":      func(value model.Rating) locale.Rating { return locale.DescribeRating(language, value) },
+		"getRoleName":         func(role model.Role) string { return locale.GetRoleName(language, role) },
+		"getCategoryName":     func(category model.Category) string { return locale.GetCategoryName(language, category) },
+		"formatDate":          func(instant time.Time) string { return locale.FormatDate(language, instant) },
+		"describeReportCount": func(count int) string { return describeReportCount(language, count) },
+		"formatTimestamp":     formatTimestamp,
+		"buildAssetPath":      buildAssetPath,
+		"countCharacters":     utf8.RuneCountInString,
+		"extractHost":         extractDisplayHost,
+		"splitParagraphs":     splitParagraphs,
+		"truncateText":        locale.TruncateText,
 	}
 }
 

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/http"
 	"slices"
+	"time"
 
 	"github.com/go-chi/chi/v5"
 	"github.com/google/uuid"
@@ -28,6 +29,8 @@ type verdictPage struct {
 	page
 	Verdict      model.Verdict
 	CategoryName string
+	// CorrectedAt is the time of the latest correction, if there is one.
+	CorrectedAt  time.Time
 	RatingScale  []model.Rating
 	RelatedCards []card
 	// ClaimReview is nil for a retracted verdict.
@@ -55,6 +58,11 @@ func (s *site) serveVerdict(writer http.ResponseWriter, request *http.Request) e
 	data.Title = buildVerdictTitle(data.Language, verdict)
 	data.Description = summarizeVerdict(data.Language, verdict)
 	data.IsArticle = true
+	for _, correction := range verdict.Corrections {
+		if correction.CreatedAt.After(data.CorrectedAt) {
+			data.CorrectedAt = correction.CreatedAt
+		}
+	}
 	if verdict.Retraction == nil {
 		data.PreviewName = string(verdict.Value)
 		data.ClaimReview = buildClaimReview(s.PublicURL, data.Language, verdict)

@@ -20,7 +20,7 @@
         {{- if .PublisherName}}
         <span>{{t "verdict.checkedBy" .PublisherName}}</span>
         {{- else if gt .ReportCount 1}}
-        <span class="with-icon">{{template "icon" "users"}}{{t "verdict.askedBy" .ReportCount}}</span>
+        <span class="with-icon">{{template "icon" "users"}}{{describeReportCount .ReportCount}}</span>
         {{- end}}
       </span>
     </a>

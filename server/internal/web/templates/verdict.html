@@ -31,16 +31,17 @@
 
 {{/* A long claim would push its rating off the screen, so it also gets a badge above it. */}}
 {{define "claim"}}
-{{- $isLong := gt (countCharacters .Verdict.ClaimTitle) 140}}
+{{- $length := countCharacters .Verdict.ClaimTitle}}
+{{- $isLong := gt $length 300}}
 <header>
   <p class="metadata">
     <a href="{{.BuildListLink .Verdict.CategoryID}}">{{.CategoryName}}</a>
     {{template "date" .Verdict.PublishedAt}}
     {{- if gt .Verdict.ReportCount 1}}
-    <span class="with-icon">{{template "icon" "users"}}{{t "verdict.askedBy" .Verdict.ReportCount}}</span>
+    <span class="with-icon">{{template "icon" "users"}}{{describeReportCount .Verdict.ReportCount}}</span>
     {{- end}}
     {{- if .Verdict.Corrections}}
-    <a class="with-icon" href="#corrections">{{template "icon" "edit-3"}}{{t "verdict.corrected"}}</a>
+    <a class="with-icon" href="#corrections">{{template "icon" "edit-3"}}{{t "verdict.corrected" (formatDate .CorrectedAt)}}</a>
     {{- end}}
   </p>
   {{- if $isLong}}
@@ -50,7 +51,7 @@
     {{- else}}{{template "badge" describeRating .Verdict.Value}}{{end -}}
   </p>
   {{- end}}
-  <h1 class="claim{{if $isLong}} claim-long{{end}}" dir="auto">{{.Verdict.ClaimTitle}}</h1>
+  <h1 class="claim{{if $isLong}} claim-long{{else if gt $length 140}} claim-medium{{end}}" dir="auto">{{.Verdict.ClaimTitle}}</h1>
 </header>
 {{- end}}
 
@@ -72,7 +73,7 @@
 <section class="rating tone-neutral">
   <h2>{{template "icon" "slash"}}{{t "verdict.retracted"}}</h2>
   <p class="multiline" dir="auto">{{.Reason}}</p>
-  <p class="caption">{{template "date" .CreatedAt}}</p>
+  <p class="caption">{{t "verdict.retractedOn" (formatDate .CreatedAt)}}</p>
 </section>
 {{- end}}
 
@@ -118,7 +119,7 @@
 {{define "findings"}}
 {{- with splitParagraphs .Body}}
 <section class="prose">
-  <h2 class="section-label">{{if $.Publisher}}{{t "verdict.publisherFindings"}}{{else}}{{t "verdict.findings"}}{{end}}</h2>
+  <h2 class="section-label">{{if $.Publisher}}{{t "verdict.publisherFindings" $.Publisher.Name}}{{else}}{{t "verdict.findings"}}{{end}}</h2>
   {{- range .}}
   <p dir="auto">{{.}}</p>
   {{- end}}
@@ -135,7 +136,14 @@
     <li>
       <a class="link-row" href="{{.URL}}">
         {{- template "icon" "book-open"}}
-        <span><bdi>{{.Title}}</bdi> <span class="caption">{{describeSource .}}</span></span>
+        <span>
+          <bdi>{{.Title}}</bdi>
+          {{- if ne .Title (extractHost .URL)}}
+          <span class="caption">{{extractHost .URL}}</span>
+          {{- else if $.Publisher}}
+          <span class="caption">{{t "verdict.fullReview"}}</span>
+          {{- end}}
+        </span>
         {{template "icon" "external-link" -}}
       </a>
     </li>
