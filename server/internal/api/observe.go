@@ -44,10 +44,10 @@ func observeRequests(logger *slog.Logger, registerer prometheus.Registerer) func
 			route, duration := getRoute(r), time.Since(start)
 			durations.WithLabelValues(route, strconv.Itoa(writer.Status())).Observe(duration.Seconds())
 			level, attributes := slog.LevelInfo, []slog.Attr{
-				slog.String("requestId", requestID),
+				slog.String("request_id", requestID),
 				slog.String("route", route),
 				slog.Int("status", writer.Status()),
-				slog.Int64("durationMs", duration.Milliseconds()),
+				slog.Int64("duration_ms", duration.Milliseconds()),
 			}
 			// Once the client has left, the failure is the cancellation, or a write error that quotes its IP.
 			if failure != nil && ctx.Err() == nil {

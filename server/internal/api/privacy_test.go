@@ -1,0 +1,61 @@
+package api_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"lakmus/server/internal/api"
+	"lakmus/server/internal/apptest"
+	"lakmus/server/internal/model"
+)
+
+func TestStaffResponsesHoldNoAddressOrDeviceID(t *testing.T) {
+	t.Parallel()
+	server, editor := startWithMember(t, model.RoleEditor)
+	submission := apptest.NewSubmission()
+	submission.URL = articleURL
+	server.Submit(submission)
+	duplicatesPath := "/staff/reports/" + server.SubmitURL(articleURL).String() + "/duplicates"
+
+	for _, path := range []string{"/staff/queue", "/staff/reports/" + submission.ID, duplicatesPath, "/staff/users"} {
+		expectAbsent(t, string(editor.Get(path).ExpectStatus(http.StatusOK).Body), submission.Email, submission.DeviceID, editor.Email)
+	}
+}
+
+func TestPublicVerdictHoldsNoReportID(t *testing.T) {
+	t.Parallel()
+	server, assignee, reportID := startWithAssignedReport(t)
+	verdictID := assignee.SaveVerdict(reportID, apptest.NewPublication()).ID
+
+	for _, path := range []string{"/verdicts", "/verdicts/" + verdictID.String(), "/verdict/" + verdictID.String()} {
+		expectAbsent(t, string(server.Get(path).ExpectStatus(http.StatusOK).Body), reportID.String())
+	}
+}
+
+func TestLogsHoldNoAddressIPOrSearchText(t *testing.T) {
+	t.Parallel()
+	server, expert := startWithMember(t, model.RoleExpert)
+	submission := apptest.NewSubmission()
+	server.Submit(submission)
+	server.ListVerdicts("q=secretquery")
+	server.Post("/verdicts/matches", api.MatchRequest{Text: new("secrettext")}).ExpectStatus(http.StatusOK)
+
+	apptest.WaitUntil(t, "the last request is logged", func() bool { return strings.Contains(server.ReadLogs(), "POST /verdicts/matches") })
+
+	expectAbsent(t, server.ReadLogs(), submission.Email, expert.Email, "127.0.0.1", "secretquery", "secrettext")
+}
+
+func TestExpiryJobDeletesTicketAfter60Days(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	server.SubmitURL(articleURL)
+	server.AdvanceClock(24 * time.Hour)
+	server.SubmitURL(articleURL)
+	server.AdvanceClock(59 * 24 * time.Hour)
+
+	apptest.Check(t, server.App.DeleteExpiredData(t.Context()))
+
+	apptest.ExpectEqual(t, 1, countRows(t, server, "notification_tickets"))
+}

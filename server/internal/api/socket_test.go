@@ -1,0 +1,90 @@
+package api_test
+
+import (
+	"net/http"
+	"strings"
+	"testing"
+	"time"
+
+	"github.com/gorilla/websocket"
+
+	"lakmus/server/internal/api"
+	"lakmus/server/internal/apptest"
+	"lakmus/server/internal/model"
+)
+
+func openSocket(t *testing.T, server *apptest.Server, token string) *websocket.Conn {
+	t.Helper()
+	socket, response, err := websocket.DefaultDialer.DialContext(t.Context(), strings.Replace(server.URL, "http", "ws", 1)+"/staff/events", nil)
+	apptest.Check(t, err)
+	apptest.Check(t, response.Body.Close())
+	t.Cleanup(func() { apptest.Check(t, socket.Close()) })
+	// Shorter than the ping interval, whose own token check would hide a missed revocation.
+	apptest.Check(t, socket.SetReadDeadline(time.Now().Add(20*time.Second)))
+	apptest.Check(t, socket.WriteJSON(map[string]string{"token": token}))
+	return socket
+}
+
+func expectQueueEvent(t *testing.T, socket *websocket.Conn) {
+	t.Helper()
+	var actual api.QueueEvent
+	apptest.Check(t, socket.ReadJSON(&actual))
+	apptest.ExpectEqual(t, api.QueueEvent{Type: api.QueueChanged}, actual)
+}
+
+// countEventsUntilRefusal reads until the server closes the socket as unauthorized.
+func countEventsUntilRefusal(t *testing.T, socket *websocket.Conn) int {
+	t.Helper()
+	for eventCount := 0; ; eventCount++ {
+		if _, _, err := socket.ReadMessage(); err != nil {
+			if !websocket.IsCloseError(err, 4401) {
+				t.Errorf("expected close code 4401, actual error: %v", err)
+			}
+			return eventCount
+		}
+	}
+}
+
+func TestSocketAnnouncesNewReport(t *testing.T) {
+	t.Parallel()
+	server, expert := startWithMember(t, model.RoleExpert)
+	socket := openSocket(t, server, expert.Token)
+	expectQueueEvent(t, socket)
+
+	server.SubmitURL(articleURL)
+
+	expectQueueEvent(t, socket)
+}
+
+func TestSocketCoalescesBurst(t *testing.T) {
+	t.Parallel()
+	server, expert := startWithMember(t, model.RoleExpert)
+	socket := openSocket(t, server, expert.Token)
+	expectQueueEvent(t, socket)
+
+	countStatuses(100, func(int) apptest.Response { return server.Post("/reports", apptest.NewSubmission()) })
+	expert.Send(http.MethodDelete, "/staff/session", nil).ExpectStatus(http.StatusNoContent)
+
+	if actual := countEventsUntilRefusal(t, socket); actual > 50 {
+		t.Errorf("expected at most 50 events for 100 reports, actual %d", actual)
+	}
+}
+
+func TestSocketRefusesInvalidTokenBeforeAnyEvent(t *testing.T) {
+	t.Parallel()
+	socket := openSocket(t, apptest.Start(t), "invalid")
+
+	apptest.ExpectEqual(t, 0, countEventsUntilRefusal(t, socket))
+}
+
+func TestDeactivationClosesSocket(t *testing.T) {
+	t.Parallel()
+	server, expert := startWithMember(t, model.RoleExpert)
+	editor := server.CreateMember(model.RoleEditor)
+	socket := openSocket(t, server, expert.Token)
+	expectQueueEvent(t, socket)
+
+	changeUser(editor, expert.ID, deactivation).ExpectStatus(http.StatusOK)
+
+	countEventsUntilRefusal(t, socket)
+}
