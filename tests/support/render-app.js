@@ -1,5 +1,6 @@
 import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { Linking } from "react-native";
 
 import { AppProviders } from "@/components/root/app-providers";
 
@@ -11,13 +12,26 @@ export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Renders the real routes at `url` with fake timers. `options` are those of `createTestStore`. */
-export async function renderApp({ url = "/", ...options } = {}) {
+/** Makes iOS and Android report `url` as the link that started the app. */
+function mockLaunchUrl(url) {
+  const spies = [
+    jest.spyOn(jest.requireMock("expo-linking"), "getLinkingURL").mockReturnValue(url),
+    jest.spyOn(Linking, "getInitialURL").mockResolvedValue(url),
+  ];
+  addCleanup(() => spies.forEach((spy) => spy.mockRestore()));
+}
+
+/**
+ * Renders the real routes with fake timers, at the path `url` or from the system link `launchUrl`.
+ * `options` are those of `createTestStore`.
+ */
+export async function renderApp({ url = "/", launchUrl, ...options } = {}) {
+  if (launchUrl) mockLaunchUrl(launchUrl);
   jest.useFakeTimers({ now: Date.now() });
   const { api, services, store, persistor, shutDown } = await createTestStore(options);
 
   const view = renderRouter("src/app", {
-    initialUrl: url,
+    initialUrl: launchUrl ? null : url,
     wrapper: ({ children }) => (
       <AppProviders services={services} store={store}>
         {children}

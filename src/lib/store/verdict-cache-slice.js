@@ -1,4 +1,5 @@
-import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { createSelector, createSlice, original } from "@reduxjs/toolkit";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 
 import { applyVerdictToCards, toVerdictCard, verdictsApi } from "@/lib/api/verdicts-api";
 
@@ -30,7 +31,8 @@ const verdictCacheSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addMatcher(listCategories.matchFulfilled, (state, { payload }) => {
-        state.categories = payload;
+        // Every card reads the categories, so an unchanged list keeps its identity.
+        state.categories = copyWithStructuralSharing(original(state.categories), payload);
       })
       .addMatcher(listVerdicts.matchFulfilled, (state, { payload, meta }) => {
         const categoryId = meta.arg.originalArgs;

@@ -1,0 +1,59 @@
+import { verdictsApi } from "@/lib/api/verdicts-api";
+import { buildVerdicts, createVerdictApi } from "@tests/reader/support";
+import { createTestStore } from "@tests/support/test-store";
+
+import {
+  MAX_CARDS_IN_ALL,
+  MAX_DETAIL_COUNT,
+  selectCachedCards,
+  selectCachedVerdict,
+} from "./verdict-cache-slice";
+
+const { getVerdict, listVerdicts } = verdictsApi.endpoints;
+
+async function loadPages(verdicts, pageCount) {
+  const { store } = await createTestStore({ api: createVerdictApi(verdicts) });
+  for (let index = 0; index < pageCount; index += 1) {
+    await store.dispatch(listVerdicts.initiate(null, { direction: "forward" }));
+  }
+  return store;
+}
+
+async function openVerdicts(verdicts) {
+  const { store } = await createTestStore({ api: createVerdictApi(verdicts) });
+  for (const { id } of verdicts) await store.dispatch(getVerdict.initiate(id));
+  return store.getState();
+}
+
+describe("the verdict cache", () => {
+  it("keeps a bounded number of cards", async () => {
+    const store = await loadPages(buildVerdicts(200), 7);
+
+    expect(selectCachedCards(store.getState(), null)).toHaveLength(MAX_CARDS_IN_ALL);
+  });
+
+  it("replaces its pages when the first page is refreshed", async () => {
+    const store = await loadPages(buildVerdicts(60), 3);
+
+    await store.dispatch(
+      listVerdicts.initiate(null, { forceRefetch: true, refetchCachedPages: false }),
+    );
+
+    expect(selectCachedCards(store.getState(), null)).toHaveLength(20);
+  });
+
+  it("evicts the verdict that was opened first", async () => {
+    const verdicts = buildVerdicts(MAX_DETAIL_COUNT + 1);
+
+    const state = await openVerdicts(verdicts);
+
+    expect(selectCachedVerdict(state, verdicts[0].id)).toBeUndefined();
+    expect(selectCachedVerdict(state, verdicts[1].id)).toEqual(verdicts[1]);
+  });
+
+  it("stays under 1 MB with the longest reports", async () => {
+    const state = await openVerdicts(buildVerdicts(MAX_DETAIL_COUNT, { body: "ż".repeat(20_000) }));
+
+    expect(Buffer.byteLength(JSON.stringify(state.verdictCache))).toBeLessThan(1_000_000);
+  });
+});
