@@ -1,0 +1,135 @@
+import { router } from "expo-router";
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { ReportStatusBadge } from "@/components/report/report-status-badge";
+import { ConnectionBanner } from "@/components/staff/shared/connection-banner";
+import { RequestError } from "@/components/staff/shared/request-error";
+import {
+  AppBar,
+  BottomActionBar,
+  Button,
+  RefreshControl,
+  Screen,
+  ScrollContent,
+  SectionLabel,
+  Text,
+} from "@/components/ui";
+import { useDateFormat } from "@/hooks/use-date-format";
+import { useDuplicates } from "@/hooks/use-duplicates";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { useReviewAction } from "@/hooks/use-review-action";
+import { canActOnReport, isReportOpen } from "@/lib/staff/review";
+import { getReportPath } from "@/lib/staff/routes";
+import { reviewOutcomeDismissed, selectReviewOutcome } from "@/lib/store/staff-activity-slice";
+import { selectStaffUser } from "@/lib/store/staff-session-slice";
+
+import { RejectDialog } from "./reject-dialog";
+import { ReportFacts } from "./report-facts";
+import { ReviewNotices } from "./review-notices";
+import { ReviewResult } from "./review-result";
+import { ScreenshotGallery } from "./screenshot-gallery";
+import { SimilarVerdicts } from "./similar-verdicts";
+
+function ReportReview({ report, query, outcome }) {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useDateFormat();
+  const user = useSelector(selectStaffUser);
+  const duplicates = useDuplicates(report);
+  const { performAction, pendingAction } = useReviewAction(report.id, duplicates.selectedIds);
+  const refreshProps = usePullToRefresh(query.refetch);
+  const scrollRef = useRef(null);
+  const [actionError, setActionError] = useState(null);
+  const [isRejecting, setIsRejecting] = useState(false);
+  const sentTime = formatRelativeTime(report.createdAt).replace(/^./, (letter) =>
+    letter.toLowerCase(),
+  );
+  const canAct = canActOnReport(report, user);
+  const isDisabled = !duplicates.isReady || pendingAction !== null;
+
+  async function changeAssignment(action) {
+    setActionError(null);
+    const { error } = await performAction(action);
+    setActionError(error);
+    scrollRef.current?.scrollTo({ y: 0 });
+    return !error;
+  }
+
+  // Taking the whole group first keeps a colleague from starting on one of its duplicates.
+  async function openEditor() {
+    if (report.assignee || (await changeAssignment("assign"))) {
+      router.push(getReportPath(report.id, "verdict"));
+    }
+  }
+
+  return (
+    <Screen>
+      <AppBar title={report.refCode} trailing={<ReportStatusBadge status={report.status} />} />
+      <ConnectionBanner hasRefetchFailed={query.isError} />
+      <ScrollContent ref={scrollRef} refreshControl={<RefreshControl {...refreshProps} />}>
+        <RequestError error={actionError} />
+        <View className="gap-1.5">
+          <Text variant="meta">{t("staff.review.sent", { time: sentTime })}</Text>
+          <Text role="heading" variant="header" selectable>
+            {report.question}
+          </Text>
+        </View>
+        <ReviewNotices report={report} outcome={outcome} />
+        <ReportFacts
+          report={report}
+          duplicates={duplicates}
+          isDisabled={isDisabled}
+          pendingAction={pendingAction}
+          onChangeAssignment={changeAssignment}
+        />
+        <ScreenshotGallery report={report} />
+        {report.description ? (
+          <View className="gap-2">
+            <SectionLabel className="mt-1">{t("staff.review.description")}</SectionLabel>
+            <Text selectable>{report.description}</Text>
+          </View>
+        ) : null}
+        {isReportOpen(report) ? (
+          <SimilarVerdicts report={report} canLink={canAct} isDisabled={isDisabled} />
+        ) : null}
+      </ScrollContent>
+      {canAct ? (
+        <BottomActionBar>
+          <Button
+            variant="secondary"
+            label={t("staff.reject.action")}
+            isDisabled={isDisabled}
+            onPress={() => setIsRejecting(true)}
+            className="grow"
+          />
+          <Button
+            icon="edit-3"
+            label={t(report.draftVerdict ? "staff.editor.continue" : "staff.editor.title")}
+            isDisabled={isDisabled}
+            onPress={openEditor}
+            className="grow-[2]"
+          />
+        </BottomActionBar>
+      ) : null}
+      <RejectDialog
+        isOpen={isRejecting}
+        report={report}
+        reportCount={duplicates.selectedIds.length + 1}
+        onSubmit={(data) => performAction("reject", data)}
+        onClose={() => setIsRejecting(false)}
+      />
+    </Screen>
+  );
+}
+
+export function ReviewScreen({ report, query }) {
+  const dispatch = useDispatch();
+  const outcome = useSelector((state) => selectReviewOutcome(state, report.id));
+
+  useEffect(() => () => dispatch(reviewOutcomeDismissed()), [dispatch]);
+
+  if (outcome?.isFinal) return <ReviewResult report={report} outcome={outcome} />;
+  return <ReportReview report={report} query={query} outcome={outcome} />;
+}

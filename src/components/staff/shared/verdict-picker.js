@@ -1,0 +1,63 @@
+import { FlashList } from "@shopify/flash-list";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  ContentColumn,
+  EmptyState,
+  ErrorState,
+  SearchField,
+  useListContentStyle,
+} from "@/components/ui";
+import { VerdictCard, VerdictCardSkeletons } from "@/components/verdicts/verdict-card";
+import { usePickerVerdicts } from "@/hooks/use-picker-verdicts";
+
+import { CardSeparator, NextPageFooter } from "./list-parts";
+
+/** Lists the published verdicts, newest first, or those that match a search. */
+export function VerdictPicker({ onSelect }) {
+  const { t } = useTranslation();
+  const contentStyle = useListContentStyle();
+  const [text, setText] = useState("");
+  const { verdicts, searchText, error, refetch, pagination } = usePickerVerdicts(text);
+
+  const renderItem = useCallback(
+    ({ item }) => <VerdictCard verdict={item} onPress={onSelect} />,
+    [onSelect],
+  );
+
+  function renderEmptyState() {
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (!verdicts) return <VerdictCardSkeletons />;
+    const key = searchText ? "staff.picker.noMatches" : "staff.picker.noVerdicts";
+    return <EmptyState icon="search" title={t(`${key}.title`)} message={t(`${key}.message`)} />;
+  }
+
+  return (
+    <View className="flex-1">
+      <ContentColumn className="px-4 py-3">
+        <SearchField
+          value={text}
+          onChangeText={setText}
+          label={t("staff.picker.search")}
+          placeholder={t("staff.picker.placeholder")}
+        />
+      </ContentColumn>
+      <FlashList
+        key={searchText}
+        data={verdicts}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        ItemSeparatorComponent={CardSeparator}
+        ListEmptyComponent={renderEmptyState()}
+        ListFooterComponent={<NextPageFooter {...pagination} />}
+        onEndReached={pagination.onEndReached}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
+      />
+    </View>
+  );
+}

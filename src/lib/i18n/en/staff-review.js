@@ -1,0 +1,140 @@
+export const staffReview = {
+  queue: {
+    title: "Queue",
+    filter: "Status",
+    return: "Back to queue",
+    reportCount_one: "{{count}} report",
+    reportCount_other: "{{count}} reports",
+    waiting: {
+      minutes: "Waiting {{count}} min",
+      hours: "Waiting {{count}} h",
+      days_one: "Waiting {{count}} day",
+      days_other: "Waiting {{count}} days",
+    },
+    empty: {
+      received: {
+        title: "No reports are waiting",
+        message: "New ones appear here as they arrive.",
+      },
+      in_review: {
+        title: "Nothing is in review",
+        message: "Open a received report and assign it to yourself.",
+      },
+      verified: {
+        title: "No verified reports yet",
+        message: "A report moves here once it has a verdict.",
+      },
+      rejected: {
+        title: "No rejected reports",
+        message: "Reports that can't be checked move here, with the reason.",
+      },
+    },
+  },
+  review: { title: "Report", sent: "Sent {{time}}", description: "Description" },
+  assignment: {
+    nobody: "Not assigned",
+    own: "Assigned to you",
+    colleague: "{{name}} is checking this",
+    closedBy: "Handled by {{name}}",
+    readOnly: "Only they or an editor can answer it",
+    assign: "Assign to me",
+    release: "Release",
+    releaseTitle: "Release a colleague's report?",
+    releaseMessage:
+      "{{name}} is checking it. It returns to the queue with the ticked duplicates, and its draft verdict is kept.",
+  },
+  notices: {
+    inReviewByColleague:
+      "The same publication is already in review: {{names}}. Agree who answers before you start.",
+    inReviewByUser: "You already have other reports of this publication in review.",
+    hasVerdict:
+      "This publication already has a verdict. If it answers the question, link it below.",
+    rejected: "Reason for rejection",
+    verified: "A published verdict answers this report.",
+    unsavedText: "Your unsent verdict text for this report is still on this phone.",
+    openText: "Open my text",
+    draftLoss: "This report's draft verdict will be deleted.",
+  },
+  screenshots: {
+    title: "Screenshots",
+    label_one: "Screenshot {{number}} of {{total}}, {{count}} mark",
+    label_other: "Screenshot {{number}} of {{total}}, {{count}} marks",
+    position: "{{number}} of {{total}}",
+    previous: "Previous screenshot",
+    next: "Next screenshot",
+    zoomHint: "Pinch or double-tap to zoom",
+  },
+  duplicates: {
+    title: "Same link",
+    count_one: "{{count}} more report of this link",
+    count_other: "{{count}} more reports of this link",
+    allSelected_one: "One verdict can answer both",
+    allSelected_other: "One verdict can answer them all",
+    someSelected_one: "{{count}} ticked to get the same answer",
+    someSelected_other: "{{count}} ticked to get the same answer",
+    tally: "{{number}} of {{total}} ticked",
+    thisReport: "The report you are checking",
+    instruction: "Ticked reports get the same answer. Untick any that ask about a different claim.",
+    overLimit:
+      "One action covers the oldest {{limit}}. The others stay in the queue, and you can link them to the verdict afterwards.",
+    tickAll: "Tick all",
+    untickAll: "Untick all",
+    open: "Open report {{refCode}}",
+    empty: "No other open reports of this link",
+  },
+  reject: {
+    action: "Reject",
+    title_one: "Reject this report?",
+    title_other: "Reject {{count}} reports?",
+    message_one: "We e-mail your reason to the person who sent it. This can't be undone.",
+    message_other: "We e-mail your reason to everyone who sent them. This can't be undone.",
+    placeholder: "For example: this is an opinion, not a claim that can be checked.",
+    confirm_one: "Reject report",
+    confirm_other: "Reject {{count}} reports",
+  },
+  link: {
+    action: "Link",
+    title: "Link to a verdict",
+    similarVerdicts: "Similar verdicts",
+    noSimilarVerdicts: "No published verdict looks similar",
+    samePublication: "Same publication",
+    openPicker: "Find a verdict to link",
+    question: "The question",
+    answer: "The answer",
+    confirmTitle: "Answer with this verdict?",
+    confirmMessage_one:
+      "The report becomes verified, and its sender gets this verdict by e-mail. This can't be undone.",
+    confirmMessage_other:
+      "{{count}} reports become verified, and their senders get this verdict by e-mail. This can't be undone.",
+    confirm_one: "Link report",
+    confirm_other: "Link {{count}} reports",
+  },
+  picker: {
+    search: "Search verdicts",
+    placeholder: "Words or a link",
+    noMatches: { title: "No matching verdicts", message: "Try other words, or paste the link." },
+    noVerdicts: { title: "No verdicts yet", message: "Published verdicts will be listed here." },
+  },
+  result: {
+    openVerdict: "Open verdict",
+    publish: {
+      title: "Verdict published",
+      message_one: "It answers {{count}} report. We are e-mailing the link to its sender.",
+      message_other: "It answers {{count}} reports. We are e-mailing the link to their senders.",
+    },
+    link: {
+      title: "Linked to the verdict",
+      message_one: "{{count}} report is verified. We are e-mailing the link to its sender.",
+      message_other: "{{count}} reports are verified. We are e-mailing the link to their senders.",
+    },
+    reject: {
+      title: "Rejected",
+      message_one: "{{count}} report is rejected. We are e-mailing your reason to its sender.",
+      message_other:
+        "{{count}} reports are rejected. We are e-mailing your reason to their senders.",
+    },
+    skippedTitle_one: "{{count}} report was skipped",
+    skippedTitle_other: "{{count}} reports were skipped",
+    skippedMessage: "Taken or closed by a colleague in the meantime, and left unchanged.",
+  },
+};

@@ -1,0 +1,76 @@
+import { staffAccounts } from "./staff-accounts";
+import { staffReview } from "./staff-review";
+import { staffVerdicts } from "./staff-verdicts";
+
+export const staff = {
+  ...staffAccounts,
+  ...staffReview,
+  ...staffVerdicts,
+  fields: {
+    email: "E-mail",
+    password: "Password",
+    currentPassword: "Current password",
+    newPassword: "New password",
+    displayName: "Name",
+    role: "Role",
+    reason: "Reason",
+    claimTitle: "Claim title",
+    value: "Verdict",
+    categoryId: "Category",
+    body: "Report",
+    sources: "Sources",
+    sourceUrl: "Link to the source",
+    sourceTitle: "Title of the source",
+    question: "Public question",
+    checkedUrl: "Public link",
+    correctionNote: "Correction note",
+  },
+  fieldErrors: {
+    any: {
+      required: "Fill in this field",
+      too_short: "Use at least {{min}} characters",
+      too_long: "Use at most {{max}} characters",
+      invalid_url: "Enter a full link, such as https://example.com/article",
+      invalid_email: "Enter an address such as name@example.com",
+      invalid_characters: "Remove the hidden characters, or type the text again",
+      invalid_value: "Check this field",
+    },
+    email: {
+      required: "Enter the e-mail address",
+      email_taken: "A team member already uses this address",
+    },
+    password: { required: "Enter your password" },
+    currentPassword: {
+      required: "Enter your current password",
+      incorrect_password: "This isn't your current password",
+    },
+    newPassword: { required: "Enter a password", too_long: "This password is too long" },
+    displayName: { required: "Enter a name" },
+    reason: { required: "Reason required" },
+    claimTitle: { required: "State the claim that you checked" },
+    value: { required: "Choose a verdict" },
+    categoryId: { required: "Choose a category" },
+    body: { required: "Write what you found" },
+    sources: { required: "Add at least one source", too_many: "Keep at most {{max}} sources" },
+    sourceUrl: { required: "Enter the link to the source" },
+    correctionNote: { required: "Tell readers what changed" },
+  },
+  errors: { already_assigned: "{{name}} is already checking this report." },
+  refusals: {
+    not_found: { title: "Not found", message: "This link doesn't lead to a report or a verdict." },
+    forbidden: { title: "For editors only", message: "Ask an editor if you need access." },
+  },
+  connection: {
+    live: "Live",
+    connecting: "Connecting",
+    offline: "Offline – this may be out of date",
+    refreshFailed: "Couldn't refresh – this may be out of date",
+  },
+  discard: {
+    title: "Discard your text?",
+    message: "What you typed hasn't been sent and will be lost.",
+    confirm: "Discard",
+    cancel: "Keep it",
+  },
+  list: { loadMore: "Show more" },
+};
