@@ -97,7 +97,7 @@ func (i *Importer) ImportFile(ctx context.Context, source io.Reader, observer Ob
 	recordCount := 0
 	err := readRecords(source, func(found record) error {
 		recordCount++
-		if verdict, err := i.convertRecord(found); err == nil {
+		if verdict, err := convertRecord(found, i.options); err == nil {
 			batch = append(batch, verdict)
 		} else {
 			i.countSkip(err)
@@ -125,17 +125,6 @@ func (i *Importer) GetSummary() Summary {
 		return cmp.Or(right.RecordCount-left.RecordCount, cmp.Compare(left.Label, right.Label))
 	})
 	return summary
-}
-
-func (i *Importer) convertRecord(found record) (model.Verdict, error) {
-	if found.cause != nil {
-		return model.Verdict{}, found.cause
-	}
-	review, err := decodeNode(found.properties)
-	if err != nil {
-		return model.Verdict{}, err
-	}
-	return buildVerdict(review, i.options)
 }
 
 func (i *Importer) countSkip(cause error) {

@@ -88,14 +88,14 @@ func readLines(input *bufio.Reader, handle func(record) error) error {
 	for lineNumber := 1; ; lineNumber++ {
 		line := &lineReader{input: input}
 		err := newWalker(line, lineNumber, handle).walkDocuments()
+		if _, err := io.Copy(io.Discard, line); err != nil {
+			return &ReadError{Line: lineNumber, Cause: err}
+		}
 		if readError, ok := errors.AsType[*ReadError](err); ok {
 			err = handle(record{line: lineNumber, cause: readError.Cause})
 		}
 		if err != nil {
 			return err
-		}
-		if _, err := io.Copy(io.Discard, line); err != nil {
-			return &ReadError{Line: lineNumber, Cause: err}
 		}
 		if line.isLast {
 			return nil

@@ -24,7 +24,18 @@ const (
 	maxQuotedValueLength   = 100
 )
 
-// buildVerdict returns the published verdict of review, or the reason to skip it.
+// convertRecord returns the published verdict of found, or the reason to skip it.
+func convertRecord(found record, options Options) (model.Verdict, error) {
+	if found.cause != nil {
+		return model.Verdict{}, found.cause
+	}
+	review, err := decodeNode(found.properties)
+	if err != nil {
+		return model.Verdict{}, err
+	}
+	return buildVerdict(review, options)
+}
+
 func buildVerdict(review node, options Options) (model.Verdict, error) {
 	rating := getFirstNode(review.listNodes("reviewRating", "alternateName"))
 	claim, claimErr := cleanText("claimReviewed", review.getText("claimReviewed"), 1, model.MaxClaimTitleLength)

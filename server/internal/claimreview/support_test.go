@@ -1,0 +1,46 @@
+package claimreview
+
+import (
+	"encoding/json"
+	"fmt"
+	"maps"
+	"testing"
+	"time"
+
+	"github.com/google/go-cmp/cmp"
+)
+
+var testOptions = Options{CategoryID: "other", Now: time.Date(2026, time.June, 1, 9, 0, 0, 0, time.UTC)}
+
+// formatReview returns a valid ClaimReview on one line. A nil override removes its property.
+func formatReview(number int, overrides node) string {
+	review := node{
+		"@context":      "https://schema.org",
+		"@type":         "ClaimReview",
+		"claimReviewed": fmt.Sprintf("Claim %d", number),
+		"url":           fmt.Sprintf("https://www.checker.example/reviews/%d", number),
+		"datePublished": "2024-05-31",
+		"reviewRating":  node{"@type": "Rating", "alternateName": "False"},
+	}
+	maps.Copy(review, overrides)
+	maps.DeleteFunc(review, func(_ string, value any) bool { return value == nil })
+	encoded, err := json.Marshal(review)
+	if err != nil {
+		panic(err)
+	}
+	return string(encoded)
+}
+
+func assertEqual[T any](t *testing.T, expected, actual T) {
+	t.Helper()
+	if difference := cmp.Diff(expected, actual); difference != "" {
+		t.Errorf("mismatch (-expected +actual):\n%s", difference)
+	}
+}
+
+func requireNoError(t testing.TB, err error) {
+	t.Helper()
+	if err != nil {
+		t.Fatal(err)
+	}
+}
