@@ -24,8 +24,8 @@ var (
 		several: locale.Text{English: "We will not check your reports", Polish: "Nie sprawdzimy Twoich zgłoszeń"},
 	}
 	refCodesLabel = countedText{
-		one:     locale.Text{English: "Reference code", Polish: "Numer zgłoszenia"},
-		several: locale.Text{English: "Reference codes", Polish: "Numery zgłoszeń"},
+		one:     locale.Text{English: "Reference code", Polish: "Kod zgłoszenia"},
+		several: locale.Text{English: "Reference codes", Polish: "Kody zgłoszeń"},
 	}
 
 	verifiedIntroduction = locale.Text{
