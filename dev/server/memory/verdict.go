@@ -83,7 +83,7 @@ func (r reader) ListVerdictChanges(_ context.Context, afterRevision int64, limit
 	return mapRows(limitRows(rows, limit), func(row verdictRow) model.VerdictChange {
 		return model.VerdictChange{
 			ID: row.ID, Revision: row.revision, IsRetracted: row.Retraction != nil, ClaimTitle: row.ClaimTitle,
-			ReviewTitle: row.ReviewTitle, Question: row.Question, CategoryID: row.CategoryID,
+			ReviewTitle: row.ReviewTitle, CategoryID: row.CategoryID,
 		}
 	}), nil
 }

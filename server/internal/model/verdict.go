@@ -166,7 +166,6 @@ type VerdictChange struct {
 	IsRetracted bool
 	ClaimTitle  string
 	ReviewTitle string
-	Question    string
 	CategoryID  string
 }
 

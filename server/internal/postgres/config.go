@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 )
 
 const (
@@ -49,7 +50,7 @@ func parseConfig(databaseURL string) (*pgxpool.Config, error) {
 		config.MaxConns = defaultPoolSize
 	}
 	config.PingTimeout = cmp.Or(config.PingTimeout, pingTimeout)
-	config.AfterConnect = registerUTCTimestamps
+	config.AfterConnect = registerTypes
 	connConfig.ConnectTimeout = cmp.Or(connConfig.ConnectTimeout, defaultConnectTimeout)
 	for name, value := range defaultSettings {
 		connConfig.RuntimeParams[name] = cmp.Or(connConfig.RuntimeParams[name], value)
@@ -57,7 +58,9 @@ func parseConfig(databaseURL string) (*pgxpool.Config, error) {
 	return config, nil
 }
 
-func registerUTCTimestamps(_ context.Context, conn *pgx.Conn) error {
+// registerTypes makes pgx read times in UTC, and convert a uuid.UUID without formatting it as text.
+func registerTypes(_ context.Context, conn *pgx.Conn) error {
+	pgxuuid.Register(conn.TypeMap())
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

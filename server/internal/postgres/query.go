@@ -15,6 +15,11 @@ import (
 // statementTimeout ends the wait on a connection that died silently, also for a caller with no deadline.
 const statementTimeout = 15 * time.Second
 
+// planPerCall, passed before a statement's arguments, keeps PostgreSQL from reusing its plan. Every
+// statement that takes a list needs it: a plan made while the table was small scans the whole table,
+// and would stay in use during an import, until the table is next analyzed.
+const planPerCall = pgx.QueryExecModeCacheDescribe
+
 // querier is a pool or a transaction.
 type querier interface {
 	Exec(ctx context.Context, sql string, args ...any) (pgconn.CommandTag, error)

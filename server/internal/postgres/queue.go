@@ -38,6 +38,7 @@ func (r reader) ListOpenQueue(ctx context.Context, status model.ReportStatus, af
 	if after != nil {
 		startCount = after.Count
 	}
+	// planPerCall lets the planner see that an open status has a small share of the reports.
 	rows, err := queryRows(ctx, r.db, scanQueueRow, `
 		WITH groups AS (
 			SELECT (array_agg(id ORDER BY created_at, id))[1] AS id, min(created_at) AS created_at, count(*) AS report_count
@@ -51,7 +52,7 @@ func (r reader) ListOpenQueue(ctx context.Context, status model.ReportStatus, af
 		SELECT `+reportColumns+`, page.report_count, `+thumbnailColumn+`
 		FROM page JOIN reports ON reports.id = page.id`+joinAssignee+`
 		ORDER BY page.report_count DESC, page.created_at, page.id`,
-		status, startCount, startTime, startID, limit)
+		planPerCall, status, startCount, startTime, startID, limit)
 	return rows, wrapError("list open queue", err)
 }
 

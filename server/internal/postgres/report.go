@@ -43,7 +43,7 @@ func (r reader) GetReport(ctx context.Context, id uuid.UUID) (model.Report, erro
 }
 
 func (r reader) ListReports(ctx context.Context, ids []uuid.UUID) ([]model.Report, error) {
-	reports, err := queryRows(ctx, r.db, scanReport, selectReports+`WHERE reports.id = ANY($1) ORDER BY reports.id`, ids)
+	reports, err := queryRows(ctx, r.db, scanReport, selectReports+`WHERE reports.id = ANY($1) ORDER BY reports.id`, planPerCall, ids)
 	return reports, wrapError("list reports", err)
 }
 
@@ -107,7 +107,7 @@ func (t *transaction) explainReportConflict(ctx context.Context, id uuid.UUID) e
 // row to the previous assignee.
 func (t *transaction) LockReports(ctx context.Context, ids []uuid.UUID) ([]model.Report, error) {
 	lockedIDs, err := queryRows(ctx, t.db, pgx.RowTo[uuid.UUID],
-		`SELECT id FROM reports WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`, ids)
+		`SELECT id FROM reports WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`, planPerCall, ids)
 	if err != nil {
 		return nil, wrapError("lock reports", err)
 	}
@@ -124,6 +124,6 @@ func (t *transaction) UpdateReports(ctx context.Context, ids []uuid.UUID, state 
 	_, err := execute(ctx, t.db, `
 		UPDATE reports SET status = $2, assignee_id = $3, reject_reason = $4, verdict_id = $5, updated_at = $6
 		WHERE id = ANY($1)`,
-		ids, state.Status, getProfileID(state.Assignee), state.RejectReason, state.VerdictID, updatedAt)
+		planPerCall, ids, state.Status, getProfileID(state.Assignee), state.RejectReason, state.VerdictID, updatedAt)
 	return wrapError("update reports", err)
 }

@@ -14,7 +14,7 @@ const ticketColumns = `report_id, key_id, email_encrypted, ref_codes, due_at, ne
 
 func (r reader) ListTickets(ctx context.Context, reportIDs []uuid.UUID) ([]model.Ticket, error) {
 	tickets, err := queryRows(ctx, r.db, pgx.RowToStructByName[model.Ticket],
-		`SELECT `+ticketColumns+` FROM notification_tickets WHERE report_id = ANY($1) ORDER BY report_id`, reportIDs)
+		`SELECT `+ticketColumns+` FROM notification_tickets WHERE report_id = ANY($1) ORDER BY report_id`, planPerCall, reportIDs)
 	return tickets, wrapError("list tickets", err)
 }
 
@@ -63,12 +63,12 @@ func (t *transaction) UpdateTickets(ctx context.Context, tickets []model.Ticket)
 			jsonb_array_elements($5)
 		) AS changes (report_id, due_at, next_attempt_at, attempt_count, ref_codes)
 		WHERE tickets.report_id = changes.report_id`,
-		reportIDs, dueTimes, nextAttemptTimes, attemptCounts, refCodeLists)
+		planPerCall, reportIDs, dueTimes, nextAttemptTimes, attemptCounts, refCodeLists)
 	return wrapError("update tickets", err)
 }
 
 func (t *transaction) DeleteTickets(ctx context.Context, reportIDs []uuid.UUID) error {
-	_, err := execute(ctx, t.db, `DELETE FROM notification_tickets WHERE report_id = ANY($1)`, reportIDs)
+	_, err := execute(ctx, t.db, `DELETE FROM notification_tickets WHERE report_id = ANY($1)`, planPerCall, reportIDs)
 	return wrapError("delete tickets", err)
 }
 

@@ -19,7 +19,7 @@ func (t *transaction) InsertUpload(ctx context.Context, upload model.Upload) err
 
 func (t *transaction) DeleteUploads(ctx context.Context, storageKeys []string) ([]model.Upload, error) {
 	uploads, err := queryRows(ctx, t.db, pgx.RowToStructByName[model.Upload],
-		`DELETE FROM uploads WHERE storage_key = ANY($1) RETURNING `+uploadColumns, storageKeys)
+		`DELETE FROM uploads WHERE storage_key = ANY($1) RETURNING `+uploadColumns, planPerCall, storageKeys)
 	return uploads, wrapError("delete uploads", err)
 }
 

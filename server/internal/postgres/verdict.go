@@ -56,13 +56,14 @@ func (r reader) GetDraftVerdict(ctx context.Context, reportID uuid.UUID) (model.
 }
 
 func (r reader) ListImportKeys(ctx context.Context, importKeys []string) ([]string, error) {
-	keys, err := queryRows(ctx, r.db, pgx.RowTo[string], `SELECT import_key FROM verdicts WHERE import_key = ANY($1)`, importKeys)
+	keys, err := queryRows(ctx, r.db, pgx.RowTo[string],
+		`SELECT import_key FROM verdicts WHERE import_key = ANY($1)`, planPerCall, importKeys)
 	return keys, wrapError("list import keys", err)
 }
 
 func (r reader) ListVerdictChanges(ctx context.Context, afterRevision int64, limit int) ([]model.VerdictChange, error) {
 	changes, err := queryRows(ctx, r.db, pgx.RowToStructByName[model.VerdictChange], `
-		SELECT id, revision, retracted_at IS NOT NULL AS is_retracted, claim_title, review_title, question, category_id
+		SELECT id, revision, retracted_at IS NOT NULL AS is_retracted, claim_title, review_title, category_id
 		FROM verdicts WHERE revision > $1 ORDER BY revision LIMIT $2`, afterRevision, limit)
 	return changes, wrapError("list verdict changes", err)
 }
@@ -156,6 +157,6 @@ func (t *transaction) InsertImportedVerdicts(ctx context.Context, verdicts []mod
 }
 
 func (t *transaction) DeleteDraftVerdicts(ctx context.Context, reportIDs []uuid.UUID) error {
-	_, err := execute(ctx, t.db, `DELETE FROM verdicts WHERE report_id = ANY($1) AND state = 'draft'`, reportIDs)
+	_, err := execute(ctx, t.db, `DELETE FROM verdicts WHERE report_id = ANY($1) AND state = 'draft'`, planPerCall, reportIDs)
 	return wrapError("delete draft verdicts", err)
 }

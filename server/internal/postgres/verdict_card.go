@@ -39,10 +39,18 @@ func buildVerdictCondition(filter store.VerdictFilter, args ...any) (string, []a
 }
 
 func (r reader) ListVerdictCards(ctx context.Context, filter store.VerdictFilter) ([]model.VerdictCard, error) {
+	// Planning takes as long as running, so the plan is reused where it can be. A category is planned
+	// per call, since the best plan for a common one reads the whole table for a rare one.
+	mode := pgx.QueryExecModeCacheStatement
+	if filter.CategoryID != "" || filter.Offset > 0 {
+		mode = planPerCall
+	}
 	startTime, startID := getPageStart(filter.After, descending)
-	condition, args := buildVerdictCondition(filter, startTime, startID, filter.Limit, filter.Offset)
-	cards, err := queryRows(ctx, r.db, scanCard,
-		selectCards+condition+` AND (published_at, id) < ($1, $2) ORDER BY published_at DESC, id DESC LIMIT $3 OFFSET $4`, args...)
+	condition, args := buildVerdictCondition(filter, startTime, startID)
+	// PostgreSQL would not reuse a plan whose limit is a parameter.
+	sql := fmt.Sprintf(`%s %s AND (published_at, id) < ($1, $2) ORDER BY published_at DESC, id DESC LIMIT %d OFFSET %d`,
+		selectCards, condition, filter.Limit, filter.Offset)
+	cards, err := queryRows(ctx, r.db, scanCard, sql, append([]any{mode}, args...)...)
 	return cards, wrapError("list verdict cards", err)
 }
 
@@ -54,7 +62,7 @@ func (r reader) CountVerdicts(ctx context.Context, filter store.VerdictFilter) (
 
 func (r reader) ListVerdictCardsByID(ctx context.Context, ids []uuid.UUID) ([]model.VerdictCard, error) {
 	cards, err := queryRows(ctx, r.db, scanCard,
-		selectCards+`WHERE id = ANY($1) AND is_listed ORDER BY array_position($1, id)`, ids)
+		selectCards+`WHERE id = ANY($1) AND is_listed ORDER BY array_position($1, id)`, planPerCall, ids)
 	return cards, wrapError("list verdict cards by id", err)
 }
 
@@ -62,6 +70,6 @@ func (r reader) ListVerdictCardsByReportKey(ctx context.Context, urlKey string, 
 	cards, err := queryRows(ctx, r.db, scanCard, selectCards+`
 		WHERE is_listed AND id = ANY(ARRAY(
 			SELECT DISTINCT verdict_id FROM reports WHERE url_key = $1 AND verdict_id IS NOT NULL))
-		ORDER BY published_at DESC, id DESC LIMIT $2`, urlKey, limit)
+		ORDER BY published_at DESC, id DESC LIMIT $2`, planPerCall, urlKey, limit)
 	return cards, wrapError("list verdict cards by report key", err)
 }

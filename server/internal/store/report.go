@@ -22,6 +22,7 @@ type ReportReader interface {
 	ListReportImages(ctx context.Context, reportID uuid.UUID) ([]model.ReportImage, error)
 	// CountDeviceReports counts the device's reports created after since.
 	CountDeviceReports(ctx context.Context, deviceID string, since time.Time) (int, error)
+	// CountReportsByStatus has an entry for each of the four statuses.
 	CountReportsByStatus(ctx context.Context) (map[model.ReportStatus]int, error)
 	// ListOpenQueue groups the reports of an open status by URL key and assignee; a report without
 	// a key is a group of its own. The order is ReportCount descending, then (CreatedAt, ID).
@@ -52,7 +53,7 @@ type ReportWriter interface {
 // UploadWriter tracks the uploads that no report has attached.
 type UploadWriter interface {
 	InsertUpload(ctx context.Context, upload model.Upload) error
-	// DeleteUploads returns the deleted rows, so only one transaction obtains each upload.
+	// DeleteUploads returns the deleted rows in no order, so only one transaction obtains each upload.
 	DeleteUploads(ctx context.Context, storageKeys []string) ([]model.Upload, error)
 	// LockExpiredUploads locks up to limit uploads created at or before cutoff, oldest first.
 	// Rows locked by another transaction are skipped.

@@ -5,7 +5,11 @@
 // not exist. Methods that take a list leave out the unknown entries. Times are returned in UTC, at
 // microsecond precision, and slices are never nil.
 //
-// To avoid deadlocks, a transaction locks in this order: staff users, device, reports, verdict.
+// Strings must be valid UTF-8 without NUL.
+//
+// To avoid deadlocks, a transaction locks in this order: staff users, device, reports, verdict. It
+// takes all of these before it saves a published verdict or imports one, since other such writers
+// then wait for it to end.
 package store
 
 import (
@@ -44,7 +48,8 @@ type Transaction interface {
 	VerdictWriter
 	StaffWriter
 	TicketWriter
-	// Notify delivers event to all listeners when the transaction commits.
+	// Notify delivers event to all listeners once the transaction has committed. A crash just after
+	// the commit loses the event, so no correctness may depend on it alone.
 	Notify(ctx context.Context, event Event) error
 }
 

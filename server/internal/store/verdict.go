@@ -38,7 +38,7 @@ type VerdictReader interface {
 	ListVerdictCardsByReportKey(ctx context.Context, urlKey string, limit int) ([]model.VerdictCard, error)
 	// ListVerdictVersions returns the earlier versions, newest first.
 	ListVerdictVersions(ctx context.Context, verdictID uuid.UUID) ([]model.VerdictVersion, error)
-	// ListImportKeys returns those of importKeys that a verdict has.
+	// ListImportKeys returns those of importKeys that a verdict has, in no order.
 	ListImportKeys(ctx context.Context, importKeys []string) ([]string, error)
 	// ListVerdictChanges lists the published verdicts with a revision above afterRevision, by
 	// revision. Each write of a published verdict gives it a unique revision, from 1, and revisions

@@ -22,55 +22,55 @@ func GetServerURL() string {
 }
 
 // ReserveDatabaseName returns an unused name, and drops the database of that name when the test ends.
-func ReserveDatabaseName(t testing.TB) string {
-	t.Helper()
+func ReserveDatabaseName(tb testing.TB) string {
+	tb.Helper()
 	name := "lakmus_test_" + strings.ToLower(rand.Text())
-	t.Cleanup(func() {
-		if err := postgres.DropDatabase(context.WithoutCancel(t.Context()), GetServerURL(), name); err != nil {
-			t.Error(err)
+	tb.Cleanup(func() {
+		if err := postgres.DropDatabase(context.WithoutCancel(tb.Context()), GetServerURL(), name); err != nil {
+			tb.Error(err)
 		}
 	})
 	return name
 }
 
 // NewEmptyDatabaseURL creates a database with no tables, which is dropped when the test ends.
-func NewEmptyDatabaseURL(t testing.TB) string {
-	t.Helper()
-	databaseURL, err := postgres.CreateDatabase(t.Context(), GetServerURL(), ReserveDatabaseName(t))
+func NewEmptyDatabaseURL(tb testing.TB) string {
+	tb.Helper()
+	databaseURL, err := postgres.CreateDatabase(tb.Context(), GetServerURL(), ReserveDatabaseName(tb))
 	if err != nil {
-		t.Fatalf("tests need a running PostgreSQL server: set DATABASE_URL to one, with a user that can create databases: %v", err)
+		tb.Fatalf("tests need a running PostgreSQL server: set DATABASE_URL to one, with a user that can create databases: %v", err)
 	}
 	return databaseURL
 }
 
 // NewDatabaseURL creates a migrated database, which is dropped when the test ends.
-func NewDatabaseURL(t testing.TB) string {
-	t.Helper()
-	databaseURL := NewEmptyDatabaseURL(t)
+func NewDatabaseURL(tb testing.TB) string {
+	tb.Helper()
+	databaseURL := NewEmptyDatabaseURL(tb)
 	if err := postgres.Migrate(databaseURL); err != nil {
-		t.Fatal(err)
+		tb.Fatal(err)
 	}
 	return databaseURL
 }
 
 // OpenStore opens a store with a small pool, which is closed when the test ends. Two stores on one
 // databaseURL behave as two replicas.
-func OpenStore(t testing.TB, databaseURL string) *postgres.Store {
-	t.Helper()
+func OpenStore(tb testing.TB, databaseURL string) *postgres.Store {
+	tb.Helper()
 	separator := "?"
 	if strings.Contains(databaseURL, "?") {
 		separator = "&"
 	}
-	opened, err := postgres.Open(t.Context(), databaseURL+separator+poolOption, slog.New(slog.DiscardHandler))
+	opened, err := postgres.Open(tb.Context(), databaseURL+separator+poolOption, slog.New(slog.DiscardHandler))
 	if err != nil {
-		t.Fatal(err)
+		tb.Fatal(err)
 	}
-	t.Cleanup(opened.Close)
+	tb.Cleanup(opened.Close)
 	return opened
 }
 
 // NewStore opens a store on a new migrated database.
-func NewStore(t testing.TB) *postgres.Store {
-	t.Helper()
-	return OpenStore(t, NewDatabaseURL(t))
+func NewStore(tb testing.TB) *postgres.Store {
+	tb.Helper()
+	return OpenStore(tb, NewDatabaseURL(tb))
 }

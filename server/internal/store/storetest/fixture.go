@@ -71,19 +71,19 @@ func NewVerdict() model.Verdict {
 }
 
 // Write runs a transaction and stops the test if it fails.
-func Write(t testing.TB, target store.Store, run func(store.Transaction) error) {
-	t.Helper()
-	if err := target.RunInTransaction(t.Context(), run); err != nil {
-		t.Fatal(err)
+func Write(tb testing.TB, target store.Store, run func(store.Transaction) error) {
+	tb.Helper()
+	if err := target.RunInTransaction(tb.Context(), run); err != nil {
+		tb.Fatal(err)
 	}
 }
 
 // HoldTransaction calls run in a transaction, and keeps that open until commit is called or the test ends.
-func HoldTransaction(t testing.TB, target store.Store, run func(store.Transaction) error) (commit func()) {
-	t.Helper()
+func HoldTransaction(tb testing.TB, target store.Store, run func(store.Transaction) error) (commit func()) {
+	tb.Helper()
 	held, released, finished := make(chan struct{}), make(chan struct{}), make(chan error, 1)
 	go func() {
-		finished <- target.RunInTransaction(context.WithoutCancel(t.Context()), func(tx store.Transaction) error {
+		finished <- target.RunInTransaction(context.WithoutCancel(tb.Context()), func(tx store.Transaction) error {
 			if err := run(tx); err != nil {
 				return err
 			}
@@ -95,14 +95,14 @@ func HoldTransaction(t testing.TB, target store.Store, run func(store.Transactio
 	select {
 	case <-held:
 	case err := <-finished:
-		t.Fatal(err)
+		tb.Fatal(err)
 	}
 	commit = sync.OnceFunc(func() {
 		close(released)
 		if err := <-finished; err != nil {
-			t.Error(err)
+			tb.Error(err)
 		}
 	})
-	t.Cleanup(commit)
+	tb.Cleanup(commit)
 	return commit
 }

@@ -43,7 +43,7 @@ var revisionContract = contract{
 
 		expected := model.VerdictChange{
 			ID: verdict.ID, Revision: 1, IsRetracted: true, ClaimTitle: verdict.ClaimTitle,
-			ReviewTitle: verdict.ReviewTitle, Question: verdict.Question, CategoryID: verdict.CategoryID,
+			ReviewTitle: verdict.ReviewTitle, CategoryID: verdict.CategoryID,
 		}
 		assertResult(t, []model.VerdictChange{expected}, actual, err)
 	},
