@@ -3,6 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   "@react-native",
   "expo",
   "@expo",
+  "@gorhom",
   "@sentry/react-native",
   "standard-navigation",
   "@shopify/flash-list",

@@ -5,6 +5,7 @@ module.exports = {
   slug: "lakmus-preview",
   scheme: "lakmus",
   version,
+  userInterfaceStyle: "automatic",
   platforms: ["web"],
   web: { output: "single", favicon: "../../assets/icon.png" },
 };

@@ -47,5 +47,14 @@ export function useVerdictSearch(text) {
     return isError ? "error" : "success";
   }
 
-  return { status: getStatus(), query, cards, totalCount, staleReason, error, retry: refetch };
+  return {
+    status: getStatus(),
+    query,
+    cards,
+    totalCount,
+    isFetching,
+    staleReason,
+    error,
+    retry: refetch,
+  };
 }

@@ -4,13 +4,16 @@ import { configure } from "@testing-library/react-native";
 
 import { runCleanups } from "./cleanups";
 
-// The router's test library replaces Reanimated with a mock on which a bottom sheet never opens.
+// The router's test library replaces Reanimated with a partial mock. Screens use the real one.
 jest.dontMock("react-native-reanimated");
 require("react-native-reanimated").setUpTests();
 
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
+
+// A sheet opens and closes by measuring itself, which Jest cannot do. Playwright runs the real one.
+jest.mock("@gorhom/bottom-sheet", () => require("@gorhom/bottom-sheet/mock"));
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 

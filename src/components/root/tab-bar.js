@@ -29,7 +29,7 @@ function Tab({ routeName, isSelected, onPress }) {
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className="flex-1 items-center justify-end gap-[3px] pb-[7px] active:opacity-70"
+      className="flex-1 items-center justify-end gap-[3px] pb-1.5 active:opacity-70"
       style={{ marginTop: isRaised ? -LAYOUT.raisedTabOverhang : 0 }}
     >
       {isRaised ? (

@@ -9,6 +9,7 @@ import {
   ErrorState,
   ScrollContent,
   SectionLabel,
+  Spinner,
   Text,
 } from "@/components/ui";
 import { VerdictCardSkeletons } from "@/components/verdicts/verdict-card";
@@ -16,8 +17,13 @@ import { VerdictList } from "@/components/verdicts/verdict-list";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { selectRecentCards } from "@/lib/store/verdict-cache-slice";
 
-function ListHeading({ label }) {
-  return <SectionLabel className="mb-2.5 mt-1.5">{label}</SectionLabel>;
+function ListHeading({ label, isBusy = false }) {
+  return (
+    <View className="mb-2 mt-1 min-h-5 flex-row items-center justify-between">
+      <SectionLabel className="shrink">{label}</SectionLabel>
+      {isBusy ? <Spinner /> : null}
+    </View>
+  );
 }
 
 function SearchIntroduction() {
@@ -74,7 +80,7 @@ function NoResults({ isOffline, onStartReport }) {
   );
 }
 
-function ResultList({ search: { query, cards, totalCount }, onStartReport }) {
+function ResultList({ search: { query, cards, totalCount, isFetching }, onStartReport }) {
   const { t } = useTranslation();
   const heading =
     totalCount > cards.length
@@ -86,7 +92,7 @@ function ResultList({ search: { query, cards, totalCount }, onStartReport }) {
     <VerdictList
       key={query}
       cards={cards}
-      ListHeaderComponent={<ListHeading label={heading} />}
+      ListHeaderComponent={<ListHeading label={heading} isBusy={isFetching} />}
       ListFooterComponent={
         <Card tone="link" className="gap-1">
           <Text variant="strong">{t("verdicts.search.promptTitle")}</Text>

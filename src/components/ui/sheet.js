@@ -4,11 +4,21 @@ import { BackHandler, Keyboard, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { LAYOUT } from "@/lib/theme/tokens";
 
 import { IconTile } from "./icon";
 import { ContentColumn } from "./screen";
 import { Text } from "./text";
+
+/** It is a sibling of the navigator, which VoiceOver skips because of `accessibilityViewIsModal`. */
+function SheetContainer({ children }) {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
+  );
+}
 
 function SheetBackground({ style }) {
   return (
@@ -26,6 +36,7 @@ function SheetHandle() {
 function SheetContent({ title, icon, tone, onClose, children }) {
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  useAnnouncement(title);
 
   return (
     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -100,6 +111,7 @@ function OpenSheet({ onClose, isDismissible = true, ...contentProps }) {
       stackBehavior="push"
       topInset={top + LAYOUT.pageMargin}
       enablePanDownToClose={isDismissible}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

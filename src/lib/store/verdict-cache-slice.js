@@ -21,6 +21,12 @@ function limitDetails(details) {
   });
 }
 
+/** Whether `cards` shows that the verdict was corrected after `detail` was saved. */
+function isSuperseded({ id, value, claimTitle, retraction }, cards) {
+  const card = cards.find((candidate) => candidate.id === id);
+  return card && !retraction && (card.value !== value || card.claimTitle !== claimTitle);
+}
+
 const { getVerdict, listCategories, listVerdicts } = verdictsApi.endpoints;
 
 /** What a reader can see with no connection. `details` has the most recently opened first. */
@@ -36,9 +42,10 @@ const verdictCacheSlice = createSlice({
       })
       .addMatcher(listVerdicts.matchFulfilled, (state, { payload, meta }) => {
         const categoryId = meta.arg.originalArgs;
-        state.cardsByCategory[categoryId ?? ALL_CATEGORIES_KEY] = payload.pages
-          .flatMap((page) => page.items)
-          .slice(0, categoryId ? MAX_CARDS_IN_CATEGORY : MAX_CARDS_IN_ALL);
+        const cards = payload.pages.flatMap((page) => page.items);
+        const maxCardCount = categoryId ? MAX_CARDS_IN_CATEGORY : MAX_CARDS_IN_ALL;
+        state.cardsByCategory[categoryId ?? ALL_CATEGORIES_KEY] = cards.slice(0, maxCardCount);
+        state.details = state.details.filter((detail) => !isSuperseded(detail, cards));
       })
       .addMatcher(getVerdict.matchFulfilled, (state, { payload: verdict }) => {
         const otherDetails = state.details.filter((detail) => detail.id !== verdict.id);

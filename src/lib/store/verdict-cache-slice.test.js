@@ -42,6 +42,17 @@ describe("the verdict cache", () => {
     expect(selectCachedCards(store.getState(), null)).toHaveLength(20);
   });
 
+  it("drops a saved verdict whose rating has changed in the list", async () => {
+    const verdicts = buildVerdicts(1);
+    const { store } = await createTestStore({ api: createVerdictApi(verdicts) });
+    await store.dispatch(getVerdict.initiate(verdicts[0].id));
+
+    verdicts[0].value = "true";
+    await store.dispatch(listVerdicts.initiate(null));
+
+    expect(selectCachedVerdict(store.getState(), verdicts[0].id)).toBeUndefined();
+  });
+
   it("evicts the verdict that was opened first", async () => {
     const verdicts = buildVerdicts(MAX_DETAIL_COUNT + 1);
 

@@ -31,8 +31,8 @@ export const verdicts = {
   },
   intro: {
     label: "Coś budzi wątpliwości?",
-    title: "Udostępnij to Lakmusowi, a my sprawdzimy.",
-    hint: "W dowolnej aplikacji wybierz Udostępnij, a potem Lakmus.",
+    title: "Wyślij to do Lakmusa, a my sprawdzimy.",
+    hint: "Dotknij Udostępnij i wybierz Lakmus.",
     dismiss: "Ukryj wskazówkę",
   },
   detail: {
