@@ -3,6 +3,7 @@ import concurrently from "concurrently";
 import { once } from "node:events";
 import fs from "node:fs";
 import net from "node:net";
+import os from "node:os";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
@@ -29,13 +30,20 @@ async function waitUntilResponding(url) {
   }
 }
 
+/** Returns the address at which a phone on the same network reaches this computer. */
+function getNetworkHost() {
+  const addresses = Object.values(os.networkInterfaces()).flat();
+  const entry = addresses.find(({ family, internal }) => family === "IPv4" && !internal);
+  return entry?.address ?? "localhost";
+}
+
 function printSummary() {
   const logins = JSON.parse(fs.readFileSync(path.join(projectRoot, "dev/seed/logins.json")));
   console.log(`
 Lakmus is running. Ctrl-C stops it.
 
-  App in a browser   http://localhost:${PORTS.preview}
-  App on a phone     Metro is at http://localhost:${PORTS.metro}, for a development build
+  App in a browser   http://localhost:${PORTS.preview} (the first load compiles the app)
+  App on a phone     http://${getNetworkHost()}:${PORTS.metro} (Metro; enter it in a development build)
   API and web pages  http://localhost:${PORTS.api}
   Inbox              http://localhost:${PORTS.inbox}
 
@@ -75,8 +83,6 @@ const { result } = concurrently(
       command: `exec expo start --dev-client --port ${PORTS.metro}`,
       cwd: projectRoot,
       env,
-      // Metro has the terminal, for its QR code and its keys.
-      raw: true,
     },
   ],
   {
