@@ -17,7 +17,7 @@ const statementTimeout = 15 * time.Second
 
 // planPerCall, passed before a statement's arguments, keeps PostgreSQL from reusing its plan. Every
 // statement that takes a list needs it: a plan made while the table was small scans the whole table,
-// and would stay in use during an import, until the table is next analyzed.
+// and would stay in use as the table grows, until it is next analyzed.
 const planPerCall = pgx.QueryExecModeCacheDescribe
 
 // querier is a pool or a transaction.

@@ -2,7 +2,6 @@ package postgres
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,9 +10,6 @@ import (
 
 	"lakmus/server/internal/model"
 )
-
-// importChunkSize keeps each batch of an import far below statementTimeout.
-const importChunkSize = 1000
 
 const selectVerdicts = `
 	SELECT verdicts.id, report_id, state, version, claim_title, coalesce(value, ''), coalesce(category_id, ''),
@@ -53,12 +49,6 @@ func (r reader) GetPublishedVerdict(ctx context.Context, id uuid.UUID) (model.Ve
 func (r reader) GetDraftVerdict(ctx context.Context, reportID uuid.UUID) (model.Verdict, error) {
 	verdict, err := queryRow(ctx, r.db, scanVerdict, selectVerdicts+`WHERE report_id = $1 AND state = 'draft'`, reportID)
 	return verdict, wrapLookupError("draft verdict", err)
-}
-
-func (r reader) ListImportKeys(ctx context.Context, importKeys []string) ([]string, error) {
-	keys, err := queryRows(ctx, r.db, pgx.RowTo[string],
-		`SELECT import_key FROM verdicts WHERE import_key = ANY($1)`, planPerCall, importKeys)
-	return keys, wrapError("list import keys", err)
 }
 
 func (r reader) ListVerdictChanges(ctx context.Context, afterRevision int64, limit int) ([]model.VerdictChange, error) {
@@ -133,27 +123,6 @@ func (t *transaction) SaveVerdict(ctx context.Context, verdict model.Verdict) (e
 	_, err = execute(ctx, t.db, insertVerdict+`ON CONFLICT (id) DO UPDATE SET (`+verdictColumns+`) = (`+verdictValues+`)`,
 		buildVerdictArgs(verdict, revision)...)
 	return wrapError("save verdict", err)
-}
-
-func (t *transaction) InsertImportedVerdicts(ctx context.Context, verdicts []model.Verdict) (int, error) {
-	revision, err := t.reserveRevisions(ctx, len(verdicts))
-	if err != nil {
-		return 0, err
-	}
-	insertedCount := 0
-	for chunk := range slices.Chunk(verdicts, importChunkSize) {
-		var batch pgx.Batch
-		for _, verdict := range chunk {
-			batch.Queue(insertVerdict+`ON CONFLICT (import_key) DO NOTHING`, buildVerdictArgs(verdict, revision)...)
-			revision++
-		}
-		rowCount, err := executeBatch(ctx, t.db, &batch)
-		if err != nil {
-			return 0, wrapError("insert imported verdicts", err)
-		}
-		insertedCount += rowCount
-	}
-	return insertedCount, nil
 }
 
 func (t *transaction) DeleteDraftVerdicts(ctx context.Context, reportIDs []uuid.UUID) error {
