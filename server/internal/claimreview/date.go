@@ -1,7 +1,9 @@
 package claimreview
 
 import (
+	"errors"
 	"fmt"
+	"slices"
 	"strings"
 	"time"
 )
@@ -12,51 +14,73 @@ const (
 	maxTimeAhead = 36 * time.Hour
 )
 
-// No layout has day and month in an order that differs between countries, as in "01/02/2024".
 var (
-	dateLayouts = []string{
-		"2006-1-2", "2006/1/2", "2.1.2006",
-		"2 January 2006", "2 Jan 2006", "January 2, 2006", "Jan 2, 2006",
-	}
-	timestampLayouts = buildTimestampLayouts()
+	unambiguousLayouts = append(
+		buildLayouts("2006-1-2", "2006/1/2", "2.1.2006", "2 January 2006", "2 Jan 2006", "January 2, 2006", "Jan 2, 2006"),
+		time.RFC1123Z, "Mon, 02 Jan 2006 15:04:05 GMT",
+	)
+	dayFirstLayouts   = buildLayouts("2/1/2006")
+	monthFirstLayouts = buildLayouts("1/2/2006")
 )
 
-func buildTimestampLayouts() []string {
-	var layouts []string
-	for _, dateAndTime := range []string{"2006-1-2T15:04:05", "2006-1-2 15:04:05", "2006-1-2T15:04", "2006-1-2 15:04"} {
-		for _, zone := range []string{"Z07:00", "", "Z0700", "Z07", " Z07:00", " Z0700", " UTC"} {
-			layouts = append(layouts, dateAndTime+zone)
+// buildLayouts returns each of dateLayouts alone, and with each form of time and zone.
+func buildLayouts(dateLayouts ...string) []string {
+	layouts := slices.Clone(dateLayouts)
+	for _, date := range dateLayouts {
+		for _, clock := range []string{"T15:04:05", " 15:04:05", "T15:04", " 15:04"} {
+			for _, zone := range []string{"Z07:00", "", "Z0700", "Z07", " Z07:00", " Z0700", " UTC"} {
+				layouts = append(layouts, date+clock+zone)
+			}
 		}
 	}
-	return append(layouts, time.RFC1123Z, "Mon, 02 Jan 2006 15:04:05 GMT")
+	return layouts
 }
 
 // parsePublicationTime never returns a time after now, which would stay above newer verdicts.
 func parsePublicationTime(text string, now time.Time) (time.Time, error) {
-	instant, isValid := parseTime(strings.Join(strings.Fields(text), " "))
+	text = abbreviateValue(text)
+	instant, err := parseTime(text)
 	switch {
-	case !isValid || instant.Year() < minYear:
-		return time.Time{}, fmt.Errorf("datePublished %q is not a date; write it as YYYY-MM-DD", abbreviateValue(text))
+	case err != nil:
+		return time.Time{}, fmt.Errorf("datePublished %q %w; write it as YYYY-MM-DD", text, err)
 	case instant.After(now.Add(maxTimeAhead)):
-		return time.Time{}, fmt.Errorf("datePublished %q is in the future", abbreviateValue(text))
+		return time.Time{}, fmt.Errorf("datePublished %q is in the future", text)
 	case instant.After(now):
 		return now.UTC(), nil
 	}
 	return instant.UTC(), nil
 }
 
-// parseTime reads a time without a zone as UTC, and a date as noon UTC, which is that date in
-// nearly every reader's zone.
-func parseTime(text string) (time.Time, bool) {
-	for _, layout := range dateLayouts {
-		if date, err := time.Parse(layout, text); err == nil {
-			return date.Add(12 * time.Hour), true
-		}
+// parseTime reads a date such as "31/05/2024", but not "01/02/2024", which has two meanings.
+func parseTime(text string) (time.Time, error) {
+	if instant, isValid := parseWithLayouts(unambiguousLayouts, text); isValid {
+		return instant, nil
 	}
-	for _, layout := range timestampLayouts {
-		if instant, err := time.Parse(layout, text); err == nil {
-			return instant, true
+	dayFirstTime, isDayFirst := parseWithLayouts(dayFirstLayouts, text)
+	monthFirstTime, isMonthFirst := parseWithLayouts(monthFirstLayouts, text)
+	switch {
+	case isDayFirst && isMonthFirst && !dayFirstTime.Equal(monthFirstTime):
+		return time.Time{}, errors.New("is ambiguous")
+	case isDayFirst:
+		return dayFirstTime, nil
+	case isMonthFirst:
+		return monthFirstTime, nil
+	}
+	return time.Time{}, errors.New("is not a date")
+}
+
+// parseWithLayouts reads a time without a zone as UTC, and a date without a time as noon UTC, which
+// is that date in nearly every reader's zone.
+func parseWithLayouts(layouts []string, text string) (time.Time, bool) {
+	for _, layout := range layouts {
+		instant, err := time.Parse(layout, text)
+		if err != nil {
+			continue
 		}
+		if hasClock := strings.Contains(layout, "15:04"); !hasClock {
+			instant = instant.Add(12 * time.Hour)
+		}
+		return instant, instant.Year() >= minYear
 	}
 	return time.Time{}, false
 }

@@ -14,7 +14,7 @@ import (
 )
 
 // sampleSize is the number of bytes from which isJSONLines decides.
-const sampleSize = 1 << 20
+const sampleSize = 128 << 10
 
 // record is one ClaimReview, or something that stands where one was expected.
 type record struct {

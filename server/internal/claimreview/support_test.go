@@ -38,9 +38,9 @@ func assertEqual[T any](t *testing.T, expected, actual T) {
 	}
 }
 
-func requireNoError(t testing.TB, err error) {
-	t.Helper()
+func requireNoError(tb testing.TB, err error) {
+	tb.Helper()
 	if err != nil {
-		t.Fatal(err)
+		tb.Fatal(err)
 	}
 }
