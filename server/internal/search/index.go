@@ -23,7 +23,7 @@ type Index struct {
 	// Match ranks by stems and grams. Search looks up whole words.
 	stems *field[string]
 	grams *field[gram]
-	words *field[string]
+	words *vocabulary
 }
 
 type document struct {
@@ -40,7 +40,7 @@ func NewIndex() *Index {
 		slotByID: map[uuid.UUID]slot{},
 		stems:    newField[string](),
 		grams:    newField[gram](),
-		words:    newField[string](),
+		words:    newVocabulary(),
 	}
 }
 

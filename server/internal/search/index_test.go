@@ -101,7 +101,7 @@ func TestApplyIgnoresAnOutdatedRevision(t *testing.T) {
 
 func TestRepeatedCorrectionsDoNotGrowTheIndex(t *testing.T) {
 	describeSize := func(f *fixture) string {
-		return fmt.Sprint(len(f.documents), len(f.stems.postings), len(f.grams.postings), len(f.words.postings), f.grams.totalLength)
+		return fmt.Sprint(len(f.documents), len(f.stems.postings), len(f.grams.postings), len(f.words.postings), len(f.words.wordsByInitial['v']), f.grams.totalLength)
 	}
 	f := newSampleFixture()
 	expected := describeSize(f)

@@ -82,9 +82,9 @@ func (x *Index) expandQuery(words []string) []queryWord {
 	var expanded []queryWord
 	for _, word := range distinctWords[:min(len(distinctWords), maxQueryWords)] {
 		isUnfinished := word == words[len(words)-1]
-		found := x.findVariants(word, isUnfinished)
-		if len(found) == 0 && !stopWords[word] && correctedCount < maxCorrectedWords {
-			found = x.findCorrections(word, isUnfinished)
+		found, isKnown := x.words.findVariants(word, isUnfinished)
+		if !isKnown && !stopWords[word] && correctedCount < maxCorrectedWords {
+			found.add(x.words.findCorrections(word, isUnfinished), correctionQuality)
 			correctedCount++
 		}
 		expanded = append(expanded, queryWord{variants: found, isKeyword: hasOnlyStopWords || !stopWords[word]})

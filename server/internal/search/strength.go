@@ -1,10 +1,13 @@
 package search
 
-import "math"
+import (
+	"math"
+	"strings"
+)
 
 // The thresholds are calibrated with cmd/evaluate-matching.
 const (
-	minStrongConfidence = 0.3
+	minStrongConfidence = 0.405
 	// minStrongStemCount keeps one shared name from making a strong match in a small index.
 	minStrongStemCount = 2
 	// verbatimCosine is the gram similarity from which a post quotes a claim, whatever else matches.
@@ -46,7 +49,7 @@ func (x *Index) selectStrong(post textTerms, candidates []candidate) []slot {
 			sameClaimSlots = append(sameClaimSlots, c.slot)
 		}
 	}
-	if !x.isStrong(post, claim, computeLead(rivalShares)) {
+	if !x.isStrong(post, best, computeLead(rivalShares)) {
 		return nil
 	}
 	return sameClaimSlots
@@ -62,15 +65,20 @@ func computeLead(rivalShares []float32) float64 {
 	return lead
 }
 
-// isStrong multiplies three signals: the claim stands out from other claims, it resembles the post
-// as a whole, and the two share rare words.
-func (x *Index) isStrong(post, claim textTerms, lead float64) bool {
-	cosine := x.grams.computeCosine(claim.grams, post.grams)
-	if cosine >= verbatimCosine {
+// isStrong multiplies three signals: the claim leads other claims, the post covers most of the claim,
+// and the shared words are rare.
+func (x *Index) isStrong(post textTerms, best candidate, lead float64) bool {
+	if x.grams.computeCosine(x.getTerms(best).grams, post.grams) >= verbatimCosine {
 		return true
 	}
-	sharedStems := intersectTerms(claim.stems, post.stems)
-	rareWordEquivalent := x.stems.sumIDF(sharedStems, 1) / x.stems.computeIDF(0)
-	confidence := lead * math.Sqrt(cosine) * math.Log1p(rareWordEquivalent)
-	return len(sharedStems) >= minStrongStemCount && confidence >= minStrongConfidence
+	// Repeats are kept: a word in both the claim title and the review title is central to the claim.
+	claimStems := extractStems(strings.Fields(x.documents[best.slot].text))
+	sharedStems := intersectTerms(claimStems, post.stems)
+	if len(removeDuplicates(sharedStems)) < minStrongStemCount {
+		return false
+	}
+	sharedWeight := x.stems.sumIDF(sharedStems, 1)
+	coverage := sharedWeight / x.stems.sumIDF(claimStems, 1)
+	rarity := math.Log1p(sharedWeight / x.stems.computeIDF(0))
+	return lead*math.Sqrt(coverage*rarity) >= minStrongConfidence
 }

@@ -19,7 +19,7 @@ var platforms = []site{
 			newPathForm("facebook-share", `/share/((?:[prv]/)?\w{2,})`),
 			newPathForm("facebook-path", `/((?:notes|stories|marketplace/item)/.*\d.*)`),
 		},
-		commentParameters: []string{"comment_id", "reply_comment_id"},
+		commentParameters: []string{"comment_id", "reply_comment_id", "post_id"},
 		trackingNames: []string{
 			"ref", "refsrc", "refid", "rdid", "share_url", "_rdr", "_rdc", "extid", "fref", "hc_ref",
 			"notif_id", "notif_t", "paipv", "eav", "wtsid", "fs", "s",
@@ -194,6 +194,14 @@ var platforms = []site{
 		forms:      []linkForm{newPathForm("cda", `/(?:video|\d+x\d+)/(\w+)`+anySuffix)},
 	},
 	{
+		hosts:      compileAlternatives(`wykop\.pl`),
+		isPlatform: true,
+		forms: []linkForm{
+			newPathForm("wykop-comment", `/(link|wpis)/(\d+)(?:/[^/]+)?/(?:komentarz|comment)/(\d+)`+anySuffix),
+			newPathForm("wykop", `/(link|wpis)/(\d+)`+anySuffix),
+		},
+	},
+	{
 		hosts:         compileAlternatives(`open\.spotify\.com`),
 		isPlatform:    true,
 		forms:         []linkForm{newPathForm("spotify", `(?:/intl-[a-z]+|/embed)?/((?:episode|track)/\w+)`)},
@@ -222,6 +230,10 @@ var platforms = []site{
 		hosts:         compileAlternatives(`(?:[^.]+\.)?medium\.com`),
 		forms:         []linkForm{newPathForm("medium", `/(?:p/|.*-)([0-9a-f]{12})`)},
 		trackingNames: []string{"source"},
+	},
+	{
+		hosts:         compileDomains("msn.com", "bbc.com", "bbc.co.uk", "nytimes.com", "yahoo.com"),
+		trackingNames: []string{"ocid", "cvid", "ei", "ncid", "smid", "smtyp"},
 	},
 	{
 		hosts:         compileAlternatives(`[^.]+\.blogspot\.com`),

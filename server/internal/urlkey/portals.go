@@ -8,8 +8,9 @@ import (
 // portals are Polish news sites whose article id survives a change of headline or section.
 var portals = []site{
 	{
-		hosts:         compileDomains("onet.pl", "fakt.pl", "newsweek.pl", "businessinsider.com.pl", "medonet.pl", "forbes.pl", "plejada.pl"),
-		forms:         []linkForm{newPathForm("onet", `.*/[^/]+-[^/]+-[^/]+/([a-z0-9]{7})(?:,[0-9a-f]{8})?(?:\.amp)?`)},
+		hosts: compileDomains("onet.pl", "fakt.pl", "newsweek.pl", "businessinsider.com.pl", "medonet.pl", "forbes.pl", "plejada.pl"),
+		// The id has no a, i, o or u, which tells it from the name of a subsection.
+		forms:         []linkForm{newPathForm("onet", `.*/[^/]+-[^/]+-[^/]+/([0-9b-hj-np-tv-z]{7})(?:,[0-9a-f]{8})?(?:\.amp)?`)},
 		trackingNames: []string{"srcc", "pid", "sid"},
 	},
 	{

@@ -1,36 +1,39 @@
 package urlkey
 
 import (
+	"net/url"
 	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 )
 
 // trackingName matches the lowercase parameter names that select no content on any site.
 var trackingName = compileAlternatives(
-	`(?:utm|mtm|pk|piwik|matomo|hsa|itm|ns|oly|vero|_branch|gad|fb_action)_.*`,
+	`(?:utm|mtm|piwik|matomo|hsa|oly|vero|_branch|fb_action)_.*`,
+	`(?:pk|itm|ns|gad)_(?:campaign|campaignid|source|medium|content|term|kwd|keyword|mchannel|linkname|fee)`,
 	`(?:fb|g|d|y|ys|tw|tt|ms|wb|gb|sc)(?:clid|clkid|raid)|gclsrc|srsltid|li_fat_id|rdt_cid|epik|irclickid`,
 	`igsh|igshid|ig_rid|mibextid|sfnsn|fb_ref|fb_source|__cft__.*|__tn__|__twitter_impression|ref_src|ref_url`,
 	`_ga|_gl|_hsenc|_hsmi|__hs(?:tc|sc|fp)|hsctatracking|mc_cid|mc_eid|mkt_tok|_openstat|s_cid|wt[._]mc(?:_id)?`,
-	`at_(?:medium|campaign|campaign_type|custom\d|format|link_.*|ptr_name|bbc_team)|xtor|echobox|cmpid|ocid|ncid|smid|smtyp`,
+	`at_(?:medium|campaign|campaign_type|custom\d|format|link_.*|ptr_name|bbc_team)|xtor|echobox`,
 	`guccounter|guce_referrer(?:_sig)?|dicbo|ob_orig_url|tblci|jsessionid|phpsessid`,
 )
 
 // referrerName matches names that some sites use for an id. Such a parameter is tracking only
 // when its value matches referrerValue.
 var (
-	referrerName  = compileAlternatives(`ref|referrer|source|src|from|via|share|cmp|ito`)
+	referrerName  = compileAlternatives(`ref|referrer|source|src|from|via|share|cmp|cmpid|ocid|ncid|smid|ito`)
 	referrerValue = compileAlternatives(
 		`(?:fb|facebook|tw|twitter|instagram|whatsapp|telegram|messenger|linkedin|reddit|google)(?:[-_.].*)?`,
-		`(?:share|social|rss|newsletter|email|push|homepage)(?:[-_.].*)?`,
+		`(?:share|social|socialflow|rss|newsletter|email|push|homepage)(?:[-_.].*)?`,
 	)
 )
 
-// RemoveTracking returns rawURL without its tracking parameters, and leaves every other byte as it
-// is. A click-tracking redirect is replaced by its target, because its own parameters identify the
-// person who clicked. Text that is not an http(s) URL is returned unchanged.
+// RemoveTracking returns rawURL without its tracking parameters and surrounding space, and otherwise
+// as it was written. A click-tracking redirect is replaced by its target, because its own parameters
+// identify the person who clicked. Text that is not an http(s) URL is only trimmed.
 func RemoveTracking(rawURL string) string {
-	rawURL = unwrapURL(rawURL, findRedirectTarget)
+	rawURL = unwrapURL(strings.TrimSpace(rawURL), findRedirectTarget)
 	target, ok := parseLink(rawURL)
 	if !ok {
 		return rawURL
@@ -44,7 +47,9 @@ func RemoveTracking(rawURL string) string {
 	if hasFragment {
 		result += site.filterComponent("#", fragment)
 	}
-	return result
+	// A space that stood before a removed parameter would now be trimmed as surrounding space.
+	trimmed := strings.TrimRightFunc(result, unicode.IsSpace)
+	return trimmed + url.PathEscape(result[len(trimmed):])
 }
 
 // filterComponent returns delimiter and the pairs of component that are not tracking, or "" when
