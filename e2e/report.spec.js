@@ -51,6 +51,20 @@ test("acceptance check 4: a draft is restored after a restart", async ({ page, f
   await expect(form.getField("question")).toHaveValue(VALID_FIELDS.question);
 });
 
+test("a report typed right after a restart does not overwrite the saved draft", async ({
+  page,
+  form,
+}) => {
+  for (const question of ["The first question", "The second question"]) {
+    await page.goto("/report");
+    await form.fillFields({ question });
+    await form.pressButton("report.form.saveDraft");
+    await page.waitForURL("/drafts");
+  }
+
+  await expect(page.getByRole("button", { name: /The \w+ question/ })).toHaveCount(2);
+});
+
 test("acceptance check 5: marks reopen in place, and a tap deletes one", async ({ page, form }) => {
   const outline = page.getByTestId("markup-canvas").locator("path").last();
   await page.goto("/report");

@@ -3,8 +3,8 @@ import { expect, scene, screenshotPaths } from "./support";
 
 const OPTIONS = { hasSampleData: false };
 const MARKS = [
-  { x: 0.04, y: 0.17, w: 0.88, h: 0.06 },
-  { x: 0.12, y: 0.42, w: 0.7, h: 0.16 },
+  { x: 0.02, y: 0.228, w: 0.86, h: 0.08 },
+  { x: 0.04, y: 0.36, w: 0.42, h: 0.14 },
 ];
 const QUESTIONS = {
   en: [
@@ -93,8 +93,20 @@ scene("report-markup", OPTIONS, async ({ page, t, capture, language }) => {
   await form.pressButton("common.done");
   await capture("thumbnails");
 
+  await form.pressButton("report.screenshots.removeLabel", { number: 1 });
+  await capture("remove-screenshot");
+
+  await form.pressButton("report.drafts.keep");
+  await form.addScreenshots(screenshotPaths);
   await form.getField("email").focus();
-  await capture("form-end");
+  await capture("five-screenshots");
+
+  await form.openMarkup(2);
+  for (let index = 0; index < 10; index += 1) {
+    await form.drawMark({ x: 0.1, y: 0.05 + index * 0.09, w: 0.4 + index * 0.04, h: 0.05 });
+  }
+  await waitForText(page, t("report.markup.limitHint"));
+  await capture("limit");
 });
 
 scene("report-sending", OPTIONS, async ({ page, context, t, capture, language }) => {
@@ -129,7 +141,17 @@ scene("report-sending", OPTIONS, async ({ page, context, t, capture, language })
   await waitForText(page, t("report.earlierVersion.title"));
   await capture("earlier-version");
 
+  const limitResponse = {
+    status: 429,
+    json: { code: "daily_limit_reached" },
+    headers: { "Access-Control-Allow-Origin": "*" },
+  };
+  await page.route("**/reports", (route) => route.fulfill(limitResponse), { times: 1 });
   await form.pressButton("report.earlierVersion.confirm");
+  await waitForText(page, t("report.notices.dailyLimit.title"));
+  await capture("daily-limit");
+
+  await form.pressButton("report.form.submit");
   await waitForText(page, t("report.sent.title"));
   await capture("sent");
 });
@@ -149,6 +171,7 @@ scene("report-drafts", OPTIONS, async ({ page, t, capture, language }) => {
   await form.pressButton("common.done");
   await form.pressButton("report.form.saveDraft");
   await waitForText(page, t("report.toasts.draftSaved"));
+  await expect(page.getByText(t("report.toasts.draftSaved"))).toBeHidden();
   await capture();
 
   await form.swipeLeft(page.getByRole("button", { name: "flood-photo" }));

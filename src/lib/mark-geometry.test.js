@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createMark, findMarkIndex, fitImage, getMarkRectangle } from "@/lib/mark-geometry";
 import {

@@ -107,6 +107,16 @@ describe("Drafts", () => {
     expect(screen.getByText("Just now · 1 screenshot")).toBeOnTheScreen();
   });
 
+  it("brings a draft's age up to date on the next visit", async () => {
+    await renderDraft(VALID_FIELDS);
+    await openTab(/Search/);
+    jest.setSystemTime(Date.now() + 5 * 60_000);
+
+    await openTab(/Drafts/);
+
+    expect(screen.getByText("5 minutes ago · No screenshots")).toBeOnTheScreen();
+  });
+
   it("reopens a draft with an invalid URL as editable", async () => {
     await renderDraft({ ...VALID_FIELDS, url: "not a link" });
     await pressButton(DRAFT_NAME);

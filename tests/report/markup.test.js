@@ -42,6 +42,13 @@ function drag([startX, startY], [endX, endY], finalState = State.END) {
   ]);
 }
 
+function tap([x, y]) {
+  return fireGesture(
+    "tap",
+    [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x, y })),
+  );
+}
+
 function getMarks({ store }) {
   return selectScreenshots(store.getState())[0].marks;
 }
@@ -58,7 +65,7 @@ describe("Markup", () => {
     await openMarkup();
     expect(screen.getByText("2 of 10")).toBeOnTheScreen();
     expect(getMarks(app)).toEqual([FIRST_MARK, SECOND_MARK]);
-    await fireGesture("tap", [{ x: 190, y: 140 }]);
+    await tap([190, 140]);
 
     expect(getMarks(app)).toEqual([SECOND_MARK]);
   });

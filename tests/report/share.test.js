@@ -82,6 +82,15 @@ describe("an incoming share", () => {
     expect(screen.getByText("Your unfinished report was saved as a draft.")).toBeOnTheScreen();
   });
 
+  it("is taken once when the system delivers it twice", async () => {
+    const app = await renderApp();
+
+    await emitShare(app, { text: SHARED_URL });
+    await emitShare(app, { text: SHARED_URL });
+
+    expect(selectDrafts(app.store.getState())).toEqual([]);
+  });
+
   it("saves the form of the previous run on a cold start", async () => {
     const firstApp = await renderForm({ question: "Half a quest" });
     const shareIntent = createColdShare({ text: SHARED_URL });

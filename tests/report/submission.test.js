@@ -293,6 +293,18 @@ describe("a lost response", () => {
     expect(screen.getByText("Your earlier version arrived")).toBeOnTheScreen();
   });
 
+  it("does not take a refused version for the one that arrived", async () => {
+    const { api } = await renderForm(VALID_FIELDS);
+    api.on("POST /reports", () => problem(429, "daily_limit_reached"));
+    await pressButton("Report");
+    fillFields({ question: EDITED_QUESTION });
+    await sendWithLostResponse(api);
+
+    await pressButton("Report");
+
+    expect(screen.getByText(SENT_TITLE)).toBeOnTheScreen();
+  });
+
   it("sends the edits when the earlier version never arrived", async () => {
     const { api } = await renderForm(VALID_FIELDS);
     api.on("POST /reports", () => networkError("timeout"));

@@ -4,15 +4,21 @@ import { useSelector } from "react-redux";
 import { ClearFormButton } from "@/components/report/clear-form-button";
 import { ReportForm } from "@/components/report/report-form";
 import { AppBar, Screen } from "@/components/ui";
+import { selectDraftById } from "@/lib/store/drafts-slice";
 import { selectReportForm } from "@/lib/store/report-form-slice";
 
 export default function ReportScreen() {
   const { t } = useTranslation();
   const formId = useSelector((state) => selectReportForm(state).id);
+  const isDraft = useSelector((state) => selectDraftById(state, formId) !== undefined);
 
   return (
     <Screen>
-      <AppBar title={t("report.form.title")} leading="logo" trailing={<ClearFormButton />} />
+      <AppBar
+        title={t(isDraft ? "report.form.draftTitle" : "report.form.title")}
+        leading="logo"
+        trailing={<ClearFormButton />}
+      />
       {/* The key resets the scroll position and the shown errors when another report is loaded. */}
       <ReportForm key={formId} />
     </Screen>

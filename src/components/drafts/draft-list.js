@@ -7,6 +7,8 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { DraftRow } from "@/components/drafts/draft-row";
 import { ConfirmationDialog, Text, useListContentStyle } from "@/components/ui";
+import { useDateFormat } from "@/hooks/use-date-format";
+import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 import { deleteDraft, openDraft } from "@/lib/store/draft-thunks";
 import { selectReportForm } from "@/lib/store/report-form-slice";
 
@@ -23,8 +25,13 @@ export function DraftList({ drafts }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const contentStyle = useListContentStyle();
+  const { formatRelativeTime } = useDateFormat();
   const [deletion, setDeletion] = useState(null);
   const isOpenInForm = useSelector((state) => selectReportForm(state).id === deletion?.draft.id);
+
+  // The tab stays mounted, so each visit renders the ages again.
+  const [visitCount, setVisitCount] = useState(0);
+  useForegroundEffect(useCallback(() => setVisitCount((count) => count + 1), []));
 
   const open = useCallback(
     (draft) => {
@@ -37,10 +44,15 @@ export function DraftList({ drafts }) {
   const renderItem = useCallback(
     ({ item }) => (
       <View className="pb-2.5">
-        <DraftRow draft={item} onOpen={open} onDelete={requestDeletion} />
+        <DraftRow
+          draft={item}
+          ageLabel={formatRelativeTime(item.updatedAt)}
+          onOpen={open}
+          onDelete={requestDeletion}
+        />
       </View>
     ),
-    [open, requestDeletion],
+    [formatRelativeTime, open, requestDeletion],
   );
 
   // The row is closed in both cases, because the list reuses it for another draft.
@@ -58,6 +70,7 @@ export function DraftList({ drafts }) {
     <>
       <FlashList
         data={drafts}
+        extraData={visitCount}
         keyExtractor={(draft) => draft.id}
         renderItem={renderItem}
         contentContainerStyle={contentStyle}

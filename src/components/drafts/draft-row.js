@@ -5,7 +5,6 @@ import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeabl
 
 import { ScreenshotImage } from "@/components/report/screenshot-image";
 import { Icon, Text } from "@/components/ui";
-import { useDateFormat } from "@/hooks/use-date-format";
 import { RADII } from "@/lib/theme/tokens";
 import { getDisplayUrl } from "@/lib/url";
 
@@ -35,9 +34,8 @@ function SwipeBackground() {
 }
 
 /** `onDelete(draft, closeRow)` runs after a swipe to the left; `closeRow` slides the row back. */
-export const DraftRow = memo(function DraftRow({ draft, onOpen, onDelete }) {
+export const DraftRow = memo(function DraftRow({ draft, ageLabel, onOpen, onDelete }) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useDateFormat();
   const swipeableRef = useRef(null);
   const isSwipingRef = useRef(false);
   const { screenshots } = draft;
@@ -85,7 +83,7 @@ export const DraftRow = memo(function DraftRow({ draft, onOpen, onDelete }) {
               {getExcerpt(draft) || t("report.drafts.untitled")}
             </Text>
             <Text variant="meta">
-              {formatRelativeTime(draft.updatedAt)} · {screenshotSummary}
+              {ageLabel} · {screenshotSummary}
             </Text>
           </View>
           <Icon name="chevron-right" size={17} color="foreground-muted" />

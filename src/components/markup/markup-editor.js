@@ -1,22 +1,19 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, useWindowDimensions } from "react-native";
+import { BackHandler } from "react-native";
 
 import { MarkupCanvas } from "@/components/markup/markup-canvas";
-import { AppBar, BottomActionBar, Button, ConfirmationDialog, Screen, Text } from "@/components/ui";
+import { ToolbarButton } from "@/components/markup/toolbar-button";
+import { AppBar, BottomActionBar, ConfirmationDialog, Screen, Text } from "@/components/ui";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useMarkEditor } from "@/hooks/use-mark-editor";
 import { useServices } from "@/hooks/use-services";
 import { MAX_MARK_COUNT } from "@/lib/mark-geometry";
 
-// In a narrower window, the three buttons fit one row only without their icons.
-const MIN_WIDTH_FOR_ICONS = 390;
-
 export function MarkupEditor({ screenshot, onClose }) {
   const { t } = useTranslation();
   const { imageFiles } = useServices();
   const { fileName, width, height, marks } = screenshot;
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const editor = useMarkEditor(screenshot);
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
   useAnnouncement(t("report.markup.canvasLabel", { count: marks.length }));
@@ -60,31 +57,31 @@ export function MarkupEditor({ screenshot, onClose }) {
         variant="meta"
         color={editor.isFull ? "warning" : undefined}
         maxFontSizeMultiplier={1.4}
-        className="min-h-[52px] px-4 pb-3 pt-1 text-center"
+        className="min-h-[52px] px-3 pb-3 pt-1 text-center"
       >
         {t(editor.isFull ? "report.markup.limitHint" : "report.markup.hint")}
       </Text>
       <BottomActionBar>
-        <Button
+        <ToolbarButton
           label={t("report.markup.undo")}
-          icon={hasIcons && "corner-up-left"}
+          icon="corner-up-left"
           variant="secondary"
-          className="grow"
+
           isDisabled={!editor.hasChanges}
           onPress={editor.undoChange}
         />
-        <Button
+        <ToolbarButton
           label={t("common.clear")}
-          icon={hasIcons && "trash-2"}
+          icon="trash-2"
           variant="secondary"
-          className="grow"
+
           isDisabled={marks.length === 0}
           onPress={editor.clearMarks}
         />
-        <Button
+        <ToolbarButton
           label={t("common.done")}
-          icon={hasIcons && "check"}
-          className="grow"
+          icon="check"
+
           onPress={onClose}
         />
       </BottomActionBar>

@@ -75,7 +75,7 @@ export function ZoomedImage({
           <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
             <MarkOutline
               PathComponent={AnimatedMarksPath}
-              strokeWidth={2.5}
+              strokeWidth={3}
               marks={marks}
               pendingMark={pendingMark}
               frame={frame}

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { useSelector } from "react-redux";
 
 import { Badge, ListRow } from "@/components/ui";
@@ -10,9 +11,13 @@ import {
   selectUnseenVerdictCount,
 } from "@/lib/store/sent-reports-slice";
 
+// In a narrower window the badge shows only a number, and its words move to the subtitle.
+const MIN_WIDTH_FOR_LABELED_BADGE = 390;
+
 /** The Settings row that opens My reports, with a badge for news since the last visit. */
 export function MyReportsRow() {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const sentCount = useSelector(selectSentReportCount);
   const updateCount = useSelector(selectUnseenUpdateCount);
   const verdictCount = useSelector(selectUnseenVerdictCount);
@@ -23,16 +28,21 @@ export function MyReportsRow() {
       ? t("report.myReports.newVerdicts", { count: verdictCount })
       : t("report.myReports.updates", { count: updateCount });
 
+  const sentLabel =
+    sentCount > 0
+      ? t("report.myReports.sentCount", { count: sentCount })
+      : t("report.myReports.noneSent");
+  const hasNews = updateCount > 0;
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_LABELED_BADGE;
+
   return (
     <ListRow
       icon="send"
       title={t("report.myReports.title")}
-      subtitle={
-        sentCount > 0
-          ? t("report.myReports.sentCount", { count: sentCount })
-          : t("report.myReports.noneSent")
+      subtitle={hasNews && isCompact ? newsLabel : sentLabel}
+      trailing={
+        hasNews ? <Badge tone="link" label={isCompact ? String(updateCount) : newsLabel} /> : null
       }
-      trailing={updateCount > 0 ? <Badge tone="link" label={newsLabel} /> : null}
       onPress={() => router.push("/my-reports")}
     />
   );

@@ -1,11 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { Banner, ConfirmationDialog } from "@/components/ui";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { getErrorMessage } from "@/lib/api/errors";
 import { noticeDismissed, selectNotice } from "@/lib/store/report-session-slice";
+
+// With large text the notice scrolls, so that the form and its buttons stay on the screen.
+const MAX_HEIGHT_RATIO = 0.25;
 
 const BANNER_STYLES = {
   offline: { tone: "warning", icon: "wifi-off" },
@@ -18,6 +21,7 @@ const BANNER_STYLES = {
 export function ReportNotice({ onSubmit }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { height } = useWindowDimensions();
   const isOnline = useIsOnline();
   const notice = useSelector(selectNotice);
 
@@ -39,7 +43,11 @@ export function ReportNotice({ onSubmit }) {
     );
   }
   return (
-    <View className="w-full">
+    <ScrollView
+      tabIndex={0}
+      className="w-full rounded-card"
+      style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+    >
       <Banner
         tone="danger"
         {...BANNER_STYLES[notice.type]}
@@ -50,6 +58,6 @@ export function ReportNotice({ onSubmit }) {
             : t(`report.notices.${notice.type}.message`)
         }
       />
-    </View>
+    </ScrollView>
   );
 }

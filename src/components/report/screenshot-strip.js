@@ -49,6 +49,20 @@ export const ScreenshotStrip = memo(function ScreenshotStrip() {
           max: MAX_SCREENSHOT_COUNT,
         })}
       />
+      {isPermissionDenied ? (
+        <View className="pt-2.5">
+          <Banner
+            tone="warning"
+            icon="lock"
+            title={t("report.screenshots.permissionDenied")}
+            message={t("report.screenshots.permissionHint")}
+            action={{
+              label: t("report.screenshots.openSettings"),
+              onPress: () => linking.openSettings(),
+            }}
+          />
+        </View>
+      ) : null}
       <View className="flex-row flex-wrap items-center">
         {screenshots.map((screenshot, index) => (
           <ScreenshotTile
@@ -72,20 +86,6 @@ export const ScreenshotStrip = memo(function ScreenshotStrip() {
           {t(`report.screenshots.${screenshots.length > 0 ? "markHint" : "emptyHint"}`)}
         </Text>
       </View>
-      {isPermissionDenied ? (
-        <View className="pt-2.5">
-          <Banner
-            tone="warning"
-            icon="lock"
-            title={t("report.screenshots.permissionDenied")}
-            message={t("report.screenshots.permissionHint")}
-            action={{
-              label: t("report.screenshots.openSettings"),
-              onPress: () => linking.openSettings(),
-            }}
-          />
-        </View>
-      ) : null}
       <ConfirmationDialog
         isOpen={screenshotToRemove !== null}
         isDestructive

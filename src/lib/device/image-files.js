@@ -22,6 +22,14 @@ async function storePart({ uri, width, height }) {
   return { fileName, width, height };
 }
 
+// The iOS share extension leaves its copy in the App Group container, which the system never purges.
+function deleteSharedCopy(sourceUri) {
+  const containers = Object.values(Paths.appleSharedContainers);
+  if (containers.some((container) => sourceUri.startsWith(container.uri))) {
+    new File(sourceUri).delete();
+  }
+}
+
 /** The screenshots of the form and of drafts, in app storage. */
 export const imageFiles = {
   /**
@@ -32,7 +40,9 @@ export const imageFiles = {
   async importImage(sourceUri, maxPartCount) {
     const parts = await encodeImage(sourceUri, maxPartCount, temporaryFiles);
     getScreenshotDirectory().create({ idempotent: true });
-    return Promise.all(parts.map(storePart));
+    const storedParts = await Promise.all(parts.map(storePart));
+    deleteSharedCopy(sourceUri);
+    return storedParts;
   },
 
   getUri(fileName) {

@@ -37,6 +37,7 @@ jest.mock("expo-file-system", () => {
     }
   }
   const Paths = {
+    appleSharedContainers: { "group.lakmus": new Directory("file:///app-group/") },
     get document() {
       return new Directory(mockDevice.documentUri);
     },
@@ -125,6 +126,17 @@ describe("imageFiles", () => {
 
     expect(parts).toHaveLength(3);
     expect(Math.min(...parts.map(({ width }) => width))).toBeGreaterThan(800);
+  });
+
+  it.each([
+    ["deletes the share extension's copy", "file:///app-group/shared.png", false],
+    ["keeps a source that belongs to the user", "file:///pictures/photo.png", true],
+  ])("%s", async (_name, sourceUri, expectedToExist) => {
+    mockDevice.byteCounts.set(sourceUri, 1000);
+
+    await imageFiles.importImage(sourceUri, 1);
+
+    expect(mockDevice.byteCounts.has(sourceUri)).toBe(expectedToExist);
   });
 
   it("releases every bitmap", async () => {

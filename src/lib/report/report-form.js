@@ -16,7 +16,7 @@ import { randomUUID } from "expo-crypto";
  *
  * @typedef {ReportContent & { id: string, unconfirmedVersions: ReportContent[] }} ReportForm
  * `id` identifies the draft and is the idempotency key of the report. `unconfirmedVersions` holds
- * each distinct content that was posted under `id` without a success response.
+ * each distinct content that was posted under `id` without a definite response.
  */
 
 /** In the order of the form. */

@@ -4,7 +4,7 @@ import { createReportForm, hasSameContent, isFormEmpty } from "@/lib/report/repo
 import { draftRemoved, draftSaved, selectDraftById } from "@/lib/store/drafts-slice";
 import { confirmPersisted } from "@/lib/store/persistence";
 import { fieldChanged, formReplaced, selectReportForm } from "@/lib/store/report-form-slice";
-import { noticeShown } from "@/lib/store/report-session-slice";
+import { noticeShown, selectLastShare, shareReceived } from "@/lib/store/report-session-slice";
 import { deleteUnusedFiles, importScreenshots } from "@/lib/store/screenshot-thunks";
 import { toastShown } from "@/lib/store/toast-slice";
 
@@ -56,6 +56,8 @@ export function saveDraft() {
     // Input that arrived during the write is not in the draft, so it stays in the form.
     if (selectReportForm(getState()) === form) {
       dispatch(formReplaced(createReportForm()));
+      // A restart must not bring back the saved form: the next report would overwrite its draft.
+      await dispatch(confirmPersisted("reportForm"));
     }
     return true;
   };
@@ -128,15 +130,23 @@ export function pasteLink(text) {
 
 /** @param {import("@/lib/device/share-intent").Share} share */
 export function receiveShare({ text, imageUris }) {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     if (text.trim() === "" && imageUris.length === 0) {
       dispatch(noticeShown({ type: "unreadableShare" }));
       return;
     }
+    // iOS can deliver one share twice: for its URL, and again when the app becomes active.
+    const signature = JSON.stringify([text, imageUris]);
+    const lastShare = selectLastShare(getState());
+    if (
+      lastShare?.signature === signature &&
+      lastShare.formId === selectReportForm(getState()).id
+    ) {
+      return;
+    }
     const { url, remainingText } = extractLink(text);
-    await Promise.all([
-      dispatch(replaceForm(createReportForm({ url, description: remainingText }))),
-      dispatch(importScreenshots(imageUris)),
-    ]);
+    const form = createReportForm({ url, description: remainingText });
+    dispatch(shareReceived({ signature, formId: form.id }));
+    await Promise.all([dispatch(replaceForm(form)), dispatch(importScreenshots(imageUris))]);
   };
 }

@@ -19,6 +19,8 @@ const reportSessionSlice = createSlice({
     /** Keys of finished uploads, so that a retry sends only the remaining screenshots. */
     storageKeysByFileName: {},
     pendingImageCount: 0,
+    /** `{ signature, formId }` of the latest share and the form that it filled. */
+    lastShare: null,
     /** `{ type, ...parameters }`: why the last Report or Save draft did not complete. */
     notice: null,
   },
@@ -46,6 +48,9 @@ const reportSessionSlice = createSlice({
     importFinished(state) {
       state.pendingImageCount -= 1;
     },
+    shareReceived(state, { payload: lastShare }) {
+      state.lastShare = lastShare;
+    },
     noticeShown(state, { payload: notice }) {
       state.notice = notice;
     },
@@ -69,6 +74,7 @@ export const {
   noticeShown,
   sendingFinished,
   sendingStarted,
+  shareReceived,
   storageKeysInvalidated,
   uploadProgressed,
 } = reportSessionSlice.actions;
@@ -76,6 +82,7 @@ export const {
 export const selectIsSending = (state) => state.reportSession.isSending;
 export const selectUploadProgress = (state) => state.reportSession.uploadProgress;
 export const selectPendingImageCount = (state) => state.reportSession.pendingImageCount;
+export const selectLastShare = (state) => state.reportSession.lastShare;
 export const selectNotice = (state) => state.reportSession.notice;
 export const selectStorageKey = (state, fileName) =>
   state.reportSession.storageKeysByFileName[fileName];

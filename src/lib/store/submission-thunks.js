@@ -44,16 +44,26 @@ function postReport(form) {
   return async (dispatch, getState, { httpClient }) => {
     const images = await dispatch(uploadScreenshots(form.screenshots));
     await dispatch(recordSubmission(form));
-    return createReport(httpClient, {
-      id: form.id,
-      deviceId: selectDeviceId(getState()),
-      url: normalizeUrl(form.url),
-      question: form.question.trim(),
-      description: form.description.trim(),
-      email: form.email.trim(),
-      locale: i18n.language,
-      images,
-    });
+    try {
+      return await createReport(httpClient, {
+        id: form.id,
+        deviceId: selectDeviceId(getState()),
+        url: normalizeUrl(form.url),
+        question: form.question.trim(),
+        description: form.description.trim(),
+        email: form.email.trim(),
+        locale: i18n.language,
+        images,
+      });
+    } catch (error) {
+      // A 4xx response confirms that this version was not stored.
+      if (error.response?.status < 500) {
+        dispatch(
+          submissionRecorded({ id: form.id, unconfirmedVersions: form.unconfirmedVersions }),
+        );
+      }
+      throw error;
+    }
   };
 }
 

@@ -1,6 +1,7 @@
 export const report = {
   form: {
     title: "New report",
+    draftTitle: "Edit draft",
     submit: "Report",
     saveDraft: "Save draft",
     clear: "Start over",
@@ -141,8 +142,8 @@ export const report = {
   },
   markup: {
     title: "Mark doubtful parts",
-    hint: "Drag to draw a mark. Tap a mark to delete it. Pinch to zoom.",
-    limitHint: "That's all 10 marks. Tap one to delete it before drawing another.",
+    hint: "Drag to draw a mark. Tap a mark to delete it.\nPinch to zoom.",
+    limitHint: "That's all 10 marks.\nTap one to delete it before drawing another.",
     undo: "Undo",
     canvasLabel_one: "Screenshot with {{count}} mark",
     canvasLabel_other: "Screenshot with {{count}} marks",

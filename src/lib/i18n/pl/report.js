@@ -1,6 +1,7 @@
 export const report = {
   form: {
     title: "Nowe zgłoszenie",
+    draftTitle: "Edycja szkicu",
     submit: "Zgłoś",
     saveDraft: "Zapisz szkic",
     clear: "Zacznij od nowa",
@@ -152,8 +153,8 @@ export const report = {
   },
   markup: {
     title: "Zaznacz fragmenty",
-    hint: "Przeciągnij, aby zaznaczyć. Dotknij zaznaczenia, aby je usunąć. Rozsuń palce, aby powiększyć.",
-    limitHint: "Masz już 10 zaznaczeń. Dotknij jednego, aby je usunąć i dodać nowe.",
+    hint: "Przeciągnij, by zaznaczyć. Dotknij, by usunąć.\nRozsuń palce, by powiększyć.",
+    limitHint: "Masz już 10 zaznaczeń.\nDotknij jednego, by je usunąć i dodać nowe.",
     undo: "Cofnij",
     canvasLabel_one: "Zrzut ekranu z {{count}} zaznaczeniem",
     canvasLabel_few: "Zrzut ekranu z {{count}} zaznaczeniami",
@@ -176,8 +177,8 @@ export const report = {
     copy: "Skopiuj kod zgłoszenia",
     copied: "Kod zgłoszenia skopiowany",
     nextSteps: "Co dalej",
-    reviewTitle: "Sprawdza je weryfikator",
-    reviewSubtitle: "Status: Ustawienia, Moje zgłoszenia",
+    reviewTitle: "Weryfikator sprawdza zgłoszenie",
+    reviewSubtitle: "Śledź je w Ustawieniach, w sekcji Moje zgłoszenia",
     verdictTitle: "Dostajesz werdykt",
     verdictSubtitle: "Potem usuwamy Twój adres",
   },
