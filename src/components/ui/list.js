@@ -45,13 +45,16 @@ export function ListRow({
   const content = (
     <>
       {icon ? <Icon name={icon} size={18} color={iconColor} /> : null}
-      <View className="flex-1">
-        <Text color={titleColor} numberOfLines={titleLines}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+      {/* `trailing` moves under the text when it would leave the text too narrow. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="shrink grow basis-[136px]">
+          <Text color={titleColor} numberOfLines={titleLines}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {accessory === "none" ? null : (
         <Icon name={ACCESSORY_ICONS[accessory]} size={17} color="foreground-muted" />
       )}

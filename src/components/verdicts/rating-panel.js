@@ -27,9 +27,11 @@ function RatingScale({ value }) {
     <View aria-hidden className="mt-2 flex-row gap-1">
       {VERDICT_SCALE.map((step) => {
         const { tone } = VERDICT_STYLES[step];
+        // The middle steps have the long labels, which must not break inside a word.
+        const isEndStep = step === "false" || step === "true";
         const isCurrent = step === value;
         return (
-          <View key={step} className="flex-1 gap-1.5">
+          <View key={step} className={`flex-1 gap-1.5 ${isEndStep ? "" : "min-w-[76px]"}`}>
             <View
               className="h-2 rounded-full"
               style={{ backgroundColor: colors[tone], opacity: isCurrent ? 1 : 0.22 }}

@@ -8,8 +8,9 @@ import { useOpenUrl } from "@/hooks/use-open-url";
 import { getDisplayHost } from "@/lib/url";
 
 import { RatingPanel, RetractionPanel } from "./rating-panel";
+import { VerdictBadge } from "./verdict-badge";
 
-/** A longer claim is set smaller, so that its rating stays close to the top of the screen. */
+/** A longer claim is set smaller, under a badge, as it can push the rating panel off screen. */
 const MAX_LARGE_TITLE_LENGTH = 140;
 
 function LinkRow({ url, ...rowProps }) {
@@ -17,10 +18,13 @@ function LinkRow({ url, ...rowProps }) {
   return <ListRow accessory="external" onPress={() => openUrl(url)} {...rowProps} />;
 }
 
-function ArticleHeader({ verdict: { claimTitle = "", categoryId, publishedAt, reportCount } }) {
+function ArticleHeader({
+  verdict: { claimTitle = "", value, categoryId, publishedAt, reportCount },
+}) {
   const { t } = useTranslation();
   const { getCategoryName } = useCategories();
   const { formatLongDate } = useDateFormat();
+  const isLongClaim = claimTitle.length > MAX_LARGE_TITLE_LENGTH;
   const metadata = [
     getCategoryName(categoryId),
     publishedAt && formatLongDate(publishedAt),
@@ -30,11 +34,12 @@ function ArticleHeader({ verdict: { claimTitle = "", categoryId, publishedAt, re
   return (
     <View className="gap-1">
       <Text variant="meta">{metadata.filter(Boolean).join(" · ")}</Text>
-      <Text
-        role="heading"
-        selectable
-        variant={claimTitle.length > MAX_LARGE_TITLE_LENGTH ? "cardTitle" : "title"}
-      >
+      {isLongClaim && value ? (
+        <View className="my-1">
+          <VerdictBadge value={value} />
+        </View>
+      ) : null}
+      <Text role="heading" selectable variant={isLongClaim ? "cardTitle" : "title"}>
         {claimTitle}
       </Text>
     </View>

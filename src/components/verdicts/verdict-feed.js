@@ -59,7 +59,7 @@ export function VerdictFeed({ feed, hasIntro }) {
   return (
     <VerdictList
       cards={feed.cards}
-      ListHeaderComponent={hasIntro ? <IntroCard /> : null}
+      ListHeaderComponent={hasIntro && !feed.loadError ? <IntroCard /> : null}
       ListEmptyComponent={<FeedPlaceholder feed={feed} />}
       ListFooterComponent={<FeedFooter feed={feed} />}
       refreshControl={<RefreshControl refreshing={feed.isRefreshing} onRefresh={feed.refresh} />}

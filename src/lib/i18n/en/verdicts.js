@@ -45,7 +45,7 @@ export const verdicts = {
     publisherFindings: "What {{name}} found",
     sources: "Sources",
     author: "Checked by",
-    publisherNote: "This is their verdict, not the Lakmus team's.",
+    publisherNote: "Their verdict, not the Lakmus team's",
     corrections: "Corrections",
     corrected: "Corrected {{date}}",
     retracted: "Retracted",

@@ -47,7 +47,7 @@ export const verdicts = {
     publisherFindings: "Ustalenia: {{name}}",
     sources: "Źródła",
     author: "Weryfikacja",
-    publisherNote: "To werdykt tej redakcji, a nie zespołu Lakmusa.",
+    publisherNote: "Werdykt tej redakcji, nie zespołu Lakmusa",
     corrections: "Korekty",
     corrected: "Korekta: {{date}}",
     retracted: "Wycofany",
