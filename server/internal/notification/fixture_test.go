@@ -45,50 +45,50 @@ type fixture struct {
 	author     model.StaffProfile
 }
 
-func newFixture(t testing.TB) *fixture {
-	t.Helper()
+func newFixture(tb testing.TB) *fixture {
+	tb.Helper()
 	f := &fixture{
-		t:          t,
-		store:      postgrestest.NewStore(t),
+		t:          tb,
+		store:      postgrestest.NewStore(tb),
 		clock:      testutil.NewClock(),
 		log:        &testutil.LogBuffer{},
-		smtpServer: startSMTPServer(t, smtptest.Options{}),
+		smtpServer: startSMTPServer(tb, smtptest.Options{}),
 		author:     model.StaffProfile{ID: uuid.New(), DisplayName: "Expert", Role: model.RoleExpert},
 	}
 	f.options = OutboxOptions{
 		Store:     f.store,
-		Keyring:   newTestKeyring(t, oldKey),
-		Sender:    newTestSender(t, f.smtpServer.URL()),
+		Keyring:   newTestKeyring(tb, oldKey),
+		Sender:    newTestSender(tb, f.smtpServer.URL()),
 		PublicURL: testPublicURL,
 		Now:       f.clock.Now,
 		Logger:    slog.New(slog.NewJSONHandler(f.log, nil)),
 	}
 	f.runInTransaction(func(tx store.Transaction) error {
 		user := model.StaffUser{StaffProfile: f.author, EmailDigest: []byte{1}, PasswordHash: []byte{1}, IsActive: true}
-		return tx.InsertStaffUser(t.Context(), user)
+		return tx.InsertStaffUser(tb.Context(), user)
 	})
 	return f
 }
 
-func startSMTPServer(t testing.TB, options smtptest.Options) *smtptest.Server {
-	t.Helper()
+func startSMTPServer(tb testing.TB, options smtptest.Options) *smtptest.Server {
+	tb.Helper()
 	server, err := smtptest.Start(options)
-	testutil.RequireNoError(t, err)
-	t.Cleanup(server.Close)
+	testutil.RequireNoError(tb, err)
+	tb.Cleanup(server.Close)
 	return server
 }
 
-func newTestSender(t testing.TB, smtpURL string) *SMTPSender {
-	t.Helper()
+func newTestSender(tb testing.TB, smtpURL string) *SMTPSender {
+	tb.Helper()
 	sender, err := NewSMTPSender(smtpURL, testMailFrom)
-	testutil.RequireNoError(t, err)
+	testutil.RequireNoError(tb, err)
 	return sender
 }
 
-func newTestKeyring(t testing.TB, keys ...[]byte) *Keyring {
-	t.Helper()
+func newTestKeyring(tb testing.TB, keys ...[]byte) *Keyring {
+	tb.Helper()
 	keyring, err := NewKeyring(keys)
-	testutil.RequireNoError(t, err)
+	testutil.RequireNoError(tb, err)
 	return keyring
 }
 

@@ -75,6 +75,19 @@ func TestFailedMailIsNotRetriedBeforeItsDelay(t *testing.T) {
 	testutil.RequireEqual(t, "attempt count", 1, f.listTickets(reports)[0].AttemptCount)
 }
 
+func TestThrottledMailIsSentWithinItsFirstAttempt(t *testing.T) {
+	f := newFixture(t)
+	f.smtpServer.SetFault(testEmail, smtptest.FaultThrottle)
+	f.rejectReports(f.submitReports(testEmail))
+	f.startOutbox()
+	f.waitForAttempt(testEmail)
+
+	f.smtpServer.SetFault(testEmail, smtptest.FaultNone)
+
+	f.waitForLog("mail sent")
+	testutil.AssertOmits(t, f.log.String(), "mail not sent")
+}
+
 func TestRetryDelayDoublesUpToOneHour(t *testing.T) {
 	for attemptCount, expected := range map[int]time.Duration{
 		1: 35 * time.Second, 2: 70 * time.Second, 3: 140 * time.Second, 8: time.Hour, 1500: time.Hour,

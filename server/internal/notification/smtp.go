@@ -6,13 +6,16 @@ import (
 	"crypto/x509"
 	"errors"
 	"fmt"
+	"math/rand/v2"
 	"net"
 	netmail "net/mail"
-	"net/textproto"
 	"time"
 
 	"github.com/wneessen/go-mail"
 )
+
+// firstThrottlingDelay is the shortest wait after a reply that limits the rate.
+const firstThrottlingDelay = 250 * time.Millisecond
 
 // Message is one mail to one submitter.
 type Message struct {
@@ -53,8 +56,23 @@ func NewSMTPSender(smtpURL, mailFrom string) (*SMTPSender, error) {
 	return &SMTPSender{config: config, from: from}, nil
 }
 
-// Send implements Sender.
+// Send implements Sender. While the server throttles, it waits and repeats until ctx ends, which
+// slows a large batch to the provider's rate instead of sending most of it into the outbox's backoff.
 func (s *SMTPSender) Send(ctx context.Context, message Message) error {
+	for delay := firstThrottlingDelay; ; delay *= 2 {
+		err := s.sendOnce(ctx, message)
+		if !isThrottlingError(err) {
+			return err
+		}
+		select {
+		case <-ctx.Done():
+			return err
+		case <-time.After(delay + rand.N(delay)):
+		}
+	}
+}
+
+func (s *SMTPSender) sendOnce(ctx context.Context, message Message) error {
 	mimeMessage, err := s.buildMIMEMessage(message)
 	if err != nil {
 		return err
@@ -127,19 +145,4 @@ func (s *SMTPSender) newClient(connection net.Conn) (*mail.Client, error) {
 			mail.WithPassword(password))
 	}
 	return mail.NewClient(s.config.host, options...)
-}
-
-// redactSMTPError drops the text of the server's replies, which often quotes the recipient or the user.
-func redactSMTPError(err error) error {
-	if sendError, ok := errors.AsType[*mail.SendError](err); ok {
-		if sendError.ErrorCode() == 0 {
-			return fmt.Errorf("SMTP connection failed while %s", sendError.Reason)
-		}
-		return fmt.Errorf("SMTP server replied with code %d while %s", sendError.ErrorCode(), sendError.Reason)
-	}
-	if reply, ok := errors.AsType[*textproto.Error](err); ok {
-		return fmt.Errorf("SMTP server replied with code %d during greeting, STARTTLS or authentication", reply.Code)
-	}
-	// What remains are network and TLS errors from before the recipient was named.
-	return fmt.Errorf("open SMTP session: %w", err)
 }

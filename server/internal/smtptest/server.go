@@ -25,6 +25,8 @@ const (
 	FaultNone Fault = ""
 	// FaultRefuse answers RCPT with a 550 that quotes the address, as real servers do.
 	FaultRefuse Fault = "refuse"
+	// FaultThrottle answers RCPT with a 421, as a provider does past its rate limit.
+	FaultThrottle Fault = "throttle"
 	// FaultHang leaves RCPT unanswered until the fault is changed or the server is closed.
 	FaultHang Fault = "hang"
 	// FaultDrop closes the connection at RCPT.

@@ -42,13 +42,16 @@ func (s *session) Mail(string, *smtp.MailOptions) error {
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	s.recipient, s.fault = recipient, s.server.beginAttempt(recipient)
-	if s.fault == FaultRefuse {
+	switch s.fault {
+	case FaultRefuse:
 		return &smtp.SMTPError{Code: 550, Message: fmt.Sprintf("<%s>: Recipient address rejected", recipient)}
-	}
-	if s.fault == FaultDrop {
+	case FaultThrottle:
+		return &smtp.SMTPError{Code: 421, Message: "Too many messages, try again later"}
+	case FaultDrop:
 		return s.dropConnection()
+	default:
+		return nil
 	}
-	return nil
 }
 
 func (s *session) Data(reader io.Reader) error {

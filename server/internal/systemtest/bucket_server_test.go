@@ -19,13 +19,13 @@ type bucketServer struct {
 	mediaURL string
 }
 
-func startBucketServer(t testing.TB) *bucketServer {
-	t.Helper()
+func startBucketServer(tb testing.TB) *bucketServer {
+	tb.Helper()
 	backend := s3mem.New()
-	testutil.RequireNoError(t, backend.CreateBucket(bucketName))
+	testutil.RequireNoError(tb, backend.CreateBucket(bucketName))
 	server := httptest.NewServer(gofakes3.New(backend).Server())
-	t.Cleanup(server.Close)
-	bucketProxy := startProxy(t, "tcp", server.Listener.Addr().String())
+	tb.Cleanup(server.Close)
+	bucketProxy := startProxy(tb, "tcp", server.Listener.Addr().String())
 	endpoint := "http://" + bucketProxy.listener.Addr().String()
 	return &bucketServer{
 		backend:  backend,
@@ -34,9 +34,9 @@ func startBucketServer(t testing.TB) *bucketServer {
 	}
 }
 
-func (b *bucketServer) countObjects(t testing.TB) int {
-	t.Helper()
+func (b *bucketServer) countObjects(tb testing.TB) int {
+	tb.Helper()
 	objects, err := b.backend.ListBucket(bucketName, nil, gofakes3.ListBucketPage{})
-	testutil.RequireNoError(t, err)
+	testutil.RequireNoError(tb, err)
 	return len(objects.Contents)
 }

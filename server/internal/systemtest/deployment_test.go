@@ -34,16 +34,16 @@ type deployment struct {
 	environment map[string]string
 }
 
-func newDeployment(t testing.TB) *deployment {
-	t.Helper()
-	d := &deployment{t: t, databaseURL: postgrestest.NewEmptyDatabaseURL(t), bucket: startBucketServer(t)}
+func newDeployment(tb testing.TB) *deployment {
+	tb.Helper()
+	d := &deployment{t: tb, databaseURL: postgrestest.NewEmptyDatabaseURL(tb), bucket: startBucketServer(tb)}
 	var err error
-	d.database, err = pgxpool.New(t.Context(), d.databaseURL)
-	testutil.RequireNoError(t, err)
-	t.Cleanup(d.database.Close)
+	d.database, err = pgxpool.New(tb.Context(), d.databaseURL)
+	testutil.RequireNoError(tb, err)
+	tb.Cleanup(d.database.Close)
 	d.smtpServer, err = smtptest.Start(smtptest.Options{})
-	testutil.RequireNoError(t, err)
-	t.Cleanup(d.smtpServer.Close)
+	testutil.RequireNoError(tb, err)
+	tb.Cleanup(d.smtpServer.Close)
 	d.environment = map[string]string{
 		"LISTEN_ADDRESS":          "127.0.0.1:0",
 		"METRICS_LISTEN_ADDRESS":  "127.0.0.1:0",

@@ -59,26 +59,26 @@ func sendInBackground(send func() response) <-chan response {
 	return result
 }
 
-func requireStatus(t testing.TB, expected int, actual response) {
-	t.Helper()
+func requireStatus(tb testing.TB, expected int, actual response) {
+	tb.Helper()
 	if actual.status != expected {
-		t.Fatalf("expected status %d, actual %d with body %q and error %v", expected, actual.status, actual.body, actual.err)
+		tb.Fatalf("expected status %d, actual %d with body %q and error %v", expected, actual.status, actual.body, actual.err)
 	}
 }
 
-func decodeBody[T any](t testing.TB, expectedStatus int, actual response) T {
-	t.Helper()
-	requireStatus(t, expectedStatus, actual)
+func decodeBody[T any](tb testing.TB, expectedStatus int, actual response) T {
+	tb.Helper()
+	requireStatus(tb, expectedStatus, actual)
 	var body T
-	testutil.RequireNoError(t, json.Unmarshal(actual.body, &body))
+	testutil.RequireNoError(tb, json.Unmarshal(actual.body, &body))
 	return body
 }
 
 // retryWhileUnavailable repeats send while it gets a 503, as the app's user would.
-func retryWhileUnavailable(t testing.TB, send func() response) response {
-	t.Helper()
+func retryWhileUnavailable(tb testing.TB, send func() response) response {
+	tb.Helper()
 	var result response
-	testutil.WaitUntil(t, "the answer is not 503", func() bool {
+	testutil.WaitUntil(tb, "the answer is not 503", func() bool {
 		result = send()
 		return result.status != http.StatusServiceUnavailable
 	})

@@ -24,13 +24,13 @@ type proxy struct {
 	closeConnections context.CancelFunc
 }
 
-func startProxy(t testing.TB, targetNetwork, targetAddress string) *proxy {
-	t.Helper()
+func startProxy(tb testing.TB, targetNetwork, targetAddress string) *proxy {
+	tb.Helper()
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	testutil.RequireNoError(t, err)
+	testutil.RequireNoError(tb, err)
 	p := &proxy{listener: listener, targetNetwork: targetNetwork, targetAddress: targetAddress}
 	p.connectionCtx, p.closeConnections = context.WithCancel(context.Background())
-	t.Cleanup(func() {
+	tb.Cleanup(func() {
 		listener.Close()
 		p.disconnect()
 	})

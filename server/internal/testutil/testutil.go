@@ -16,49 +16,49 @@ const Timeout = time.Minute
 const pollInterval = 20 * time.Millisecond
 
 // WaitUntil polls isSatisfied, and ends the test if it is still false after Timeout.
-func WaitUntil(t testing.TB, description string, isSatisfied func() bool) {
-	t.Helper()
+func WaitUntil(tb testing.TB, description string, isSatisfied func() bool) {
+	tb.Helper()
 	deadline := time.Now().Add(Timeout)
 	for !isSatisfied() {
 		if time.Now().After(deadline) {
-			t.Fatalf("timed out after %s waiting until %s", Timeout, description)
+			tb.Fatalf("timed out after %s waiting until %s", Timeout, description)
 		}
 		time.Sleep(pollInterval)
 	}
 }
 
 // RequireNoError ends the test if err is not nil.
-func RequireNoError(t testing.TB, err error) {
-	t.Helper()
+func RequireNoError(tb testing.TB, err error) {
+	tb.Helper()
 	if err != nil {
-		t.Fatalf("expected no error, actual %v", err)
+		tb.Fatalf("expected no error, actual %v", err)
 	}
 }
 
 // RequireEqual ends the test if the values differ.
-func RequireEqual[T any](t testing.TB, description string, expected, actual T) {
-	t.Helper()
+func RequireEqual[T any](tb testing.TB, description string, expected, actual T) {
+	tb.Helper()
 	if difference := cmp.Diff(expected, actual); difference != "" {
-		t.Fatalf("%s (-expected +actual):\n%s", description, difference)
+		tb.Fatalf("%s (-expected +actual):\n%s", description, difference)
 	}
 }
 
 // AssertContains fails the test for each of expectedParts that actual lacks.
-func AssertContains(t testing.TB, actual string, expectedParts ...string) {
-	t.Helper()
+func AssertContains(tb testing.TB, actual string, expectedParts ...string) {
+	tb.Helper()
 	for _, part := range expectedParts {
 		if !strings.Contains(actual, part) {
-			t.Errorf("expected %q in:\n%s", part, actual)
+			tb.Errorf("expected %q in:\n%s", part, actual)
 		}
 	}
 }
 
 // AssertOmits fails the test for each of forbiddenParts that actual contains, in any letter case.
-func AssertOmits(t testing.TB, actual string, forbiddenParts ...string) {
-	t.Helper()
+func AssertOmits(tb testing.TB, actual string, forbiddenParts ...string) {
+	tb.Helper()
 	for _, part := range forbiddenParts {
 		if strings.Contains(strings.ToLower(actual), strings.ToLower(part)) {
-			t.Errorf("expected no %q in:\n%s", part, actual)
+			tb.Errorf("expected no %q in:\n%s", part, actual)
 		}
 	}
 }
