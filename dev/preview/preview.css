@@ -2,3 +2,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* Overrides the fixed gray of Tailwind's browser reset. */
+#root ::placeholder {
+  color: var(--color-foreground-muted);
+}

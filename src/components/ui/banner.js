@@ -16,7 +16,8 @@ const DEFAULT_ICONS = {
 /** A tinted notice. With `isFullWidth` it is the one-line strip under the app bar. */
 export function Banner({ tone = "info", icon, title, message, action, isFullWidth = false }) {
   const isError = tone === "danger";
-  useAnnouncement(isError || isFullWidth ? message : null);
+  const isAnnounced = isError || tone === "warning" || isFullWidth || Boolean(title);
+  useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join(". ") : null);
 
   return (
     <View
