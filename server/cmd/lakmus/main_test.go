@@ -7,7 +7,8 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/apptest"
+	"lakmus/server/internal/testutil"
+
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/staff"
@@ -30,7 +31,7 @@ func createEditor(t *testing.T, passwordLine string) *staff.Service {
 	t.Helper()
 	databaseURL := postgrestest.NewEmptyDatabaseURL(t)
 	t.Setenv("DATABASE_URL", databaseURL)
-	apptest.Check(t, runWithInput(t, passwordLine, "staff", "create", "--email", "editor@team.example", "--name", "Desk", "--role", "editor"))
+	testutil.RequireNoError(t, runWithInput(t, passwordLine, "staff", "create", "--email", "editor@team.example", "--name", "Desk", "--role", "editor"))
 	return &staff.Service{Store: postgrestest.OpenStore(t, databaseURL), TokenKey: []byte(rand.Text()), Now: time.Now}
 }
 
@@ -50,14 +51,14 @@ func TestStaffCreateReadsPasswordWithoutLineEnd(t *testing.T) {
 
 	token, err := service.SignIn(t.Context(), "editor@team.example", password)
 
-	apptest.Check(t, err)
-	apptest.ExpectEqual(t, model.RoleEditor, token.User.Role)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, model.RoleEditor, token.User.Role)
 }
 
 func TestStaffResetPasswordSetsNewPassword(t *testing.T) {
 	service, newPassword := createEditor(t, rand.Text()), rand.Text()
 
-	apptest.Check(t, runWithInput(t, newPassword, "staff", "reset-password", "--email", "editor@team.example"))
+	testutil.RequireNoError(t, runWithInput(t, newPassword, "staff", "reset-password", "--email", "editor@team.example"))
 
 	if _, err := service.SignIn(t.Context(), "editor@team.example", newPassword); err != nil {
 		t.Errorf("expected a sign-in with the new password, actual error: %v", err)

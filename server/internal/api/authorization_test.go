@@ -6,6 +6,8 @@ import (
 	"strings"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
@@ -49,7 +51,7 @@ func listStaffRoutes(member apptest.Member, verdictID uuid.UUID) []staffRoute {
 func TestRouteTableCoversEveryProtectedOperation(t *testing.T) {
 	t.Parallel()
 	specification, err := apptest.LoadSpecification()
-	apptest.Check(t, err)
+	testutil.RequireNoError(t, err)
 	expected, actual := map[string]bool{}, map[string]bool{}
 	for path, item := range specification.Paths.Map() {
 		for method, operation := range item.Operations() {
@@ -63,7 +65,7 @@ func TestRouteTableCoversEveryProtectedOperation(t *testing.T) {
 		actual[route.method+" "+route.path] = true
 	}
 
-	apptest.ExpectEqual(t, expected, actual)
+	testutil.AssertEqual(t, expected, actual)
 }
 
 func TestStaffRoutesByRole(t *testing.T) {

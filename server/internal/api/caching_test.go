@@ -4,9 +4,10 @@ import (
 	"net/http"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
-	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
 )
 
@@ -15,7 +16,7 @@ func TestPublicReadsAnswer304ToMatchingETag(t *testing.T) {
 	server, _, verdictID := startWithVerdict(t, model.RoleExpert)
 	for _, path := range []string{"/categories", "/verdicts", "/verdicts/" + verdictID.String(), "/verdict/" + verdictID.String()} {
 		first := server.Get(path).ExpectStatus(http.StatusOK)
-		apptest.ExpectEqual(t, "no-cache", first.Header.Get("Cache-Control"))
+		testutil.AssertEqual(t, "no-cache", first.Header.Get("Cache-Control"))
 
 		server.WithHeader("If-None-Match", first.Header.Get("ETag")).Get(path).ExpectStatus(http.StatusNotModified)
 	}
@@ -38,7 +39,7 @@ func TestPublicListIsCompressed(t *testing.T) {
 
 	response := server.WithHeader("Accept-Encoding", "gzip").Get("/verdicts")
 
-	apptest.ExpectEqual(t, "gzip", response.Header.Get("Content-Encoding"))
+	testutil.AssertEqual(t, "gzip", response.Header.Get("Content-Encoding"))
 }
 
 func TestPrivateResponsesAreNoStore(t *testing.T) {
@@ -46,6 +47,6 @@ func TestPrivateResponsesAreNoStore(t *testing.T) {
 	server, signedPath := startWithImage(t)
 	expert := server.CreateMember(model.RoleExpert)
 	for _, path := range []string{signedPath, "/staff/queue", "/reports/status?ids=" + uuid.NewString()} {
-		apptest.ExpectEqual(t, "no-store", expert.Get(path).ExpectStatus(http.StatusOK).Header.Get("Cache-Control"))
+		testutil.AssertEqual(t, "no-store", expert.Get(path).ExpectStatus(http.StatusOK).Header.Get("Cache-Control"))
 	}
 }

@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
@@ -34,8 +36,8 @@ func TestCorrectionShowsNewContentWithNote(t *testing.T) {
 	correctVerdict(author, verdictID, newCorrection()).ExpectStatus(http.StatusOK)
 
 	actual := server.GetVerdict(verdictID)
-	apptest.ExpectEqual(t, new(model.RatingMisleading), actual.Value)
-	apptest.ExpectEqual(t, "The rating was too strict.", actual.Corrections[0].Note)
+	testutil.AssertEqual(t, new(model.RatingMisleading), actual.Value)
+	testutil.AssertEqual(t, "The rating was too strict.", actual.Corrections[0].Note)
 }
 
 func TestCorrectionKeepsEarlierVersion(t *testing.T) {
@@ -48,7 +50,7 @@ func TestCorrectionKeepsEarlierVersion(t *testing.T) {
 
 	correctVerdict(author, verdictID, newCorrection()).ExpectStatus(http.StatusOK)
 
-	apptest.ExpectEqual(t, expected, getHistory().EarlierVersions)
+	testutil.AssertEqual(t, expected, getHistory().EarlierVersions)
 }
 
 func TestCorrectionRequiresNote(t *testing.T) {
@@ -74,8 +76,8 @@ func TestRetractedVerdictLeavesListAndSearch(t *testing.T) {
 
 	retractVerdict(editor, verdictID).ExpectStatus(http.StatusOK)
 
-	apptest.ExpectEqual(t, []uuid.UUID{}, listCardIDs(server.ListVerdicts("")))
-	apptest.ExpectEqual(t, []uuid.UUID{}, listCardIDs(server.ListVerdicts("q=antibiotics")))
+	testutil.AssertEqual(t, []uuid.UUID{}, listCardIDs(server.ListVerdicts("")))
+	testutil.AssertEqual(t, []uuid.UUID{}, listCardIDs(server.ListVerdicts("q=antibiotics")))
 }
 
 func TestRetractedVerdictShowsReasonInPlaceOfRating(t *testing.T) {
@@ -85,9 +87,9 @@ func TestRetractedVerdictShowsReasonInPlaceOfRating(t *testing.T) {
 	retractVerdict(editor, verdictID).ExpectStatus(http.StatusOK)
 
 	actual := server.GetVerdict(verdictID)
-	apptest.ExpectEqual(t, nil, actual.Value)
-	apptest.ExpectEqual(t, "", actual.Body)
-	apptest.ExpectEqual(t, "The source was forged.", actual.Retraction.Reason)
+	testutil.AssertEqual(t, nil, actual.Value)
+	testutil.AssertEqual(t, "", actual.Body)
+	testutil.AssertEqual(t, "The source was forged.", actual.Retraction.Reason)
 }
 
 func TestRetractedVerdictCannotBeCorrected(t *testing.T) {

@@ -6,6 +6,8 @@ import (
 	"strings"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
@@ -40,7 +42,7 @@ func TestMatchesListURLBeforeTextAndEachVerdictOnce(t *testing.T) {
 
 	response := server.Post("/verdicts/matches", api.MatchRequest{URL: new(articleURL + "?utm_source=chat"), Text: new("wind turbines kill birds")})
 
-	apptest.ExpectEqual(t, []matchSummary{{urlMatchID, model.MatchByURL}, {textMatchID, model.MatchByText}}, summarizeMatches(response))
+	testutil.AssertEqual(t, []matchSummary{{urlMatchID, model.MatchByURL}, {textMatchID, model.MatchByText}}, summarizeMatches(response))
 }
 
 func TestPrivateReportURLDoesNotMatchPublicly(t *testing.T) {
@@ -50,7 +52,7 @@ func TestPrivateReportURLDoesNotMatchPublicly(t *testing.T) {
 
 	response := server.Post("/verdicts/matches", api.MatchRequest{URL: new(articleURL)})
 
-	apptest.ExpectEqual(t, []matchSummary{}, summarizeMatches(response))
+	testutil.AssertEqual(t, []matchSummary{}, summarizeMatches(response))
 }
 
 func TestPrivateReportURLMatchesInStaffSuggestions(t *testing.T) {
@@ -60,7 +62,7 @@ func TestPrivateReportURLMatchesInStaffSuggestions(t *testing.T) {
 
 	response := expert.Get("/staff/reports/" + server.SubmitURL(articleURL).String() + "/suggestions")
 
-	apptest.ExpectEqual(t, []matchSummary{{verdictID, model.MatchByURL}}, summarizeMatches(response))
+	testutil.AssertEqual(t, []matchSummary{{verdictID, model.MatchByURL}}, summarizeMatches(response))
 }
 
 func TestRetractedVerdictDoesNotMatch(t *testing.T) {
@@ -70,7 +72,7 @@ func TestRetractedVerdictDoesNotMatch(t *testing.T) {
 
 	response := server.Post("/verdicts/matches", api.MatchRequest{URL: new(articleURL), Text: new("Turbines are noisy")})
 
-	apptest.ExpectEqual(t, []matchSummary{}, summarizeMatches(response))
+	testutil.AssertEqual(t, []matchSummary{}, summarizeMatches(response))
 }
 
 func TestMatchRefusesTextOver5000Characters(t *testing.T) {
@@ -86,7 +88,7 @@ func TestSearchFindsVerdictRightAfterPublication(t *testing.T) {
 	publishClaim(expert, "Turbines are noisy", "")
 	verdictID := publishClaim(expert, "Antybiotyki leczą grypę", "")
 
-	apptest.ExpectEqual(t, []uuid.UUID{verdictID}, listCardIDs(server.ListVerdicts("q=antybiotyk+na+grype")))
+	testutil.AssertEqual(t, []uuid.UUID{verdictID}, listCardIDs(server.ListVerdicts("q=antybiotyk+na+grype")))
 }
 
 func TestSearchLooksUpPastedLink(t *testing.T) {
@@ -96,7 +98,7 @@ func TestSearchLooksUpPastedLink(t *testing.T) {
 
 	actual := server.ListVerdicts("q=" + url.QueryEscape("www.news.example/articles/42?fbclid=1"))
 
-	apptest.ExpectEqual(t, []uuid.UUID{verdictID}, listCardIDs(actual))
+	testutil.AssertEqual(t, []uuid.UUID{verdictID}, listCardIDs(actual))
 }
 
 func TestSearchCursorContinuesResults(t *testing.T) {
@@ -108,6 +110,6 @@ func TestSearchCursorContinuesResults(t *testing.T) {
 	firstPage := server.ListVerdicts("q=antibiotics&limit=2")
 	lastPage := server.ListVerdicts("q=antibiotics&limit=2&cursor=" + *firstPage.NextCursor)
 
-	apptest.ExpectEqual(t, expected, append(listCardIDs(firstPage), listCardIDs(lastPage)...))
-	apptest.ExpectEqual(t, new(3), lastPage.TotalCount)
+	testutil.AssertEqual(t, expected, append(listCardIDs(firstPage), listCardIDs(lastPage)...))
+	testutil.AssertEqual(t, new(3), lastPage.TotalCount)
 }

@@ -8,6 +8,8 @@ import (
 	"testing"
 	"time"
 
+	"lakmus/server/internal/testutil"
+
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/media"
@@ -43,7 +45,7 @@ func TestStaffSeeImagesInOrderWithMarks(t *testing.T) {
 		{URL: images[0].URL, Width: 40, Height: 80, Marks: []model.Mark{}},
 		{URL: images[1].URL, Width: 40, Height: 80, Marks: marks},
 	}
-	apptest.ExpectEqual(t, expected, images)
+	testutil.AssertEqual(t, expected, images)
 }
 
 func TestSignedPathServesImage(t *testing.T) {
@@ -52,8 +54,8 @@ func TestSignedPathServesImage(t *testing.T) {
 
 	actual, err := jpeg.DecodeConfig(bytes.NewReader(server.Get(signedPath).ExpectStatus(http.StatusOK).Body))
 
-	apptest.Check(t, err)
-	apptest.ExpectEqual(t, 80, actual.Height)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, 80, actual.Height)
 }
 
 func TestAlteredSignedPathIsRefused(t *testing.T) {
@@ -78,7 +80,7 @@ func TestStorageKeyAttachesToOneReport(t *testing.T) {
 
 	actual := countStatuses(5, func(int) apptest.Response { return server.Post("/reports", newImageSubmission(storageKey)) })
 
-	apptest.ExpectEqual(t, map[int]int{http.StatusCreated: 1, http.StatusUnprocessableEntity: 4}, actual)
+	testutil.AssertEqual(t, map[int]int{http.StatusCreated: 1, http.StatusUnprocessableEntity: 4}, actual)
 }
 
 func TestUploadExpiresAfter24Hours(t *testing.T) {

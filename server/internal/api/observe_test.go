@@ -8,6 +8,8 @@ import (
 	"testing"
 	"time"
 
+	"lakmus/server/internal/testutil"
+
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/smtptest"
@@ -20,7 +22,7 @@ func TestLogLineCarriesResponseRequestID(t *testing.T) {
 	requestID := server.Get("/readyz").ExpectStatus(http.StatusOK).Header.Get("X-Request-Id")
 
 	expectedLine := fmt.Sprintf(`"request_id":%q,"route":"GET /readyz","status":200`, requestID)
-	apptest.WaitUntil(t, "the log has "+expectedLine, func() bool { return strings.Contains(server.ReadLogs(), expectedLine) })
+	testutil.WaitUntil(t, "the log has "+expectedLine, func() bool { return strings.Contains(server.ReadLogs(), expectedLine) })
 }
 
 func scrapeMetrics(t *testing.T, server *apptest.Server) string {
@@ -35,7 +37,7 @@ func TestMetricsShowQueueDepth(t *testing.T) {
 	server := apptest.Start(t)
 	server.SubmitURL(articleURL)
 
-	expectContains(t, scrapeMetrics(t, server), `lakmus_queue_reports{status="received"} 1`)
+	testutil.AssertContains(t, scrapeMetrics(t, server), `lakmus_queue_reports{status="received"} 1`)
 }
 
 func TestMetricsShowAgeOfOldestDueMail(t *testing.T) {
@@ -46,7 +48,7 @@ func TestMetricsShowAgeOfOldestDueMail(t *testing.T) {
 
 	server.AdvanceClock(7000 * time.Second)
 
-	expectContains(t, scrapeMetrics(t, server), "lakmus_mail_oldest_due_age_seconds 70")
+	testutil.AssertContains(t, scrapeMetrics(t, server), "lakmus_mail_oldest_due_age_seconds 70")
 }
 
 func TestPublicListenerServesNoMetrics(t *testing.T) {

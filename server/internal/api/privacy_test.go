@@ -6,6 +6,8 @@ import (
 	"testing"
 	"time"
 
+	"lakmus/server/internal/testutil"
+
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
@@ -20,7 +22,7 @@ func TestStaffResponsesHoldNoAddressOrDeviceID(t *testing.T) {
 	duplicatesPath := "/staff/reports/" + server.SubmitURL(articleURL).String() + "/duplicates"
 
 	for _, path := range []string{"/staff/queue", "/staff/reports/" + submission.ID, duplicatesPath, "/staff/users"} {
-		expectAbsent(t, string(editor.Get(path).ExpectStatus(http.StatusOK).Body), submission.Email, submission.DeviceID, editor.Email)
+		testutil.AssertOmits(t, string(editor.Get(path).ExpectStatus(http.StatusOK).Body), submission.Email, submission.DeviceID, editor.Email)
 	}
 }
 
@@ -30,7 +32,7 @@ func TestPublicVerdictHoldsNoReportID(t *testing.T) {
 	verdictID := assignee.SaveVerdict(reportID, apptest.NewPublication()).ID
 
 	for _, path := range []string{"/verdicts", "/verdicts/" + verdictID.String(), "/verdict/" + verdictID.String()} {
-		expectAbsent(t, string(server.Get(path).ExpectStatus(http.StatusOK).Body), reportID.String())
+		testutil.AssertOmits(t, string(server.Get(path).ExpectStatus(http.StatusOK).Body), reportID.String())
 	}
 }
 
@@ -42,9 +44,9 @@ func TestLogsHoldNoAddressIPOrSearchText(t *testing.T) {
 	server.ListVerdicts("q=secretquery")
 	server.Post("/verdicts/matches", api.MatchRequest{Text: new("secrettext")}).ExpectStatus(http.StatusOK)
 
-	apptest.WaitUntil(t, "the last request is logged", func() bool { return strings.Contains(server.ReadLogs(), "POST /verdicts/matches") })
+	testutil.WaitUntil(t, "the last request is logged", func() bool { return strings.Contains(server.ReadLogs(), "POST /verdicts/matches") })
 
-	expectAbsent(t, server.ReadLogs(), submission.Email, expert.Email, "127.0.0.1", "secretquery", "secrettext")
+	testutil.AssertOmits(t, server.ReadLogs(), submission.Email, expert.Email, "127.0.0.1", "secretquery", "secrettext")
 }
 
 func TestExpiryJobDeletesTicketAfter60Days(t *testing.T) {
@@ -55,7 +57,7 @@ func TestExpiryJobDeletesTicketAfter60Days(t *testing.T) {
 	server.SubmitURL(articleURL)
 	server.AdvanceClock(59 * 24 * time.Hour)
 
-	apptest.Check(t, server.App.DeleteExpiredData(t.Context()))
+	testutil.RequireNoError(t, server.App.DeleteExpiredData(t.Context()))
 
-	apptest.ExpectEqual(t, 1, countRows(t, server, "notification_tickets"))
+	testutil.AssertEqual(t, 1, countRows(t, server, "notification_tickets"))
 }

@@ -5,6 +5,8 @@ import (
 	"net/http"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
@@ -22,7 +24,7 @@ func TestPublishMailsLinkAndDeletesTicket(t *testing.T) {
 
 	verdictID := expert.Publish(apptest.NewPublication())
 
-	expectContains(t, server.WaitForMail(1)[0].Text, apptest.PublicURL+"/verdict/"+verdictID.String())
+	testutil.AssertContains(t, server.WaitForMail(1)[0].Text, apptest.PublicURL+"/verdict/"+verdictID.String())
 	waitUntilNoTickets(t, server)
 }
 
@@ -33,8 +35,8 @@ func TestPublishVerifiesReport(t *testing.T) {
 	saved := assignee.SaveVerdict(reportID, apptest.NewPublication())
 
 	actual := assignee.GetReport(reportID)
-	apptest.ExpectEqual(t, model.StatusVerified, actual.Status)
-	apptest.ExpectEqual(t, &saved.ID, actual.VerdictID)
+	testutil.AssertEqual(t, model.StatusVerified, actual.Status)
+	testutil.AssertEqual(t, &saved.ID, actual.VerdictID)
 }
 
 func TestPublishNamesEveryMissingField(t *testing.T) {
@@ -44,7 +46,7 @@ func TestPublishNamesEveryMissingField(t *testing.T) {
 	response := assignee.Act(reportID, "verdict", model.VerdictSubmission{Publish: true})
 
 	actual := response.ExpectProblem(http.StatusUnprocessableEntity, model.CodeValidationFailed).Detail
-	apptest.ExpectEqual(t, "claimTitle: required, value: required, categoryId: required, body: required, sources: required", actual)
+	testutil.AssertEqual(t, "claimTitle: required, value: required, categoryId: required, body: required, sources: required", actual)
 }
 
 func TestPublishRefusesScriptAsSource(t *testing.T) {
@@ -63,7 +65,7 @@ func TestPublishedVerdictShowsLinkWithoutTracking(t *testing.T) {
 
 	saved := expert.SaveVerdict(reportID, apptest.NewPublication())
 
-	apptest.ExpectEqual(t, articleURL+"?page=2", server.GetVerdict(saved.ID).CheckedURL)
+	testutil.AssertEqual(t, articleURL+"?page=2", server.GetVerdict(saved.ID).CheckedURL)
 }
 
 func TestQuestionAndLinkClearedInDraftStayPrivate(t *testing.T) {
@@ -76,7 +78,7 @@ func TestQuestionAndLinkClearedInDraftStayPrivate(t *testing.T) {
 
 	actual := server.GetVerdict(assignee.SaveVerdict(reportID, publication).ID)
 
-	apptest.ExpectEqual(t, "", actual.Question+actual.CheckedURL)
+	testutil.AssertEqual(t, "", actual.Question+actual.CheckedURL)
 }
 
 func TestTwoSimultaneousPublishesMakeOneVerdict(t *testing.T) {
@@ -85,8 +87,8 @@ func TestTwoSimultaneousPublishesMakeOneVerdict(t *testing.T) {
 
 	actual := countStatuses(2, func(int) apptest.Response { return assignee.Act(reportID, "verdict", apptest.NewPublication()) })
 
-	apptest.ExpectEqual(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 1}, actual)
-	apptest.ExpectEqual(t, 1, countRows(t, server, "verdicts"))
+	testutil.AssertEqual(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 1}, actual)
+	testutil.AssertEqual(t, 1, countRows(t, server, "verdicts"))
 }
 
 func TestOnePublishAnswers500ReportsWithOneMailPerAddress(t *testing.T) {
@@ -101,14 +103,14 @@ func TestOnePublishAnswers500ReportsWithOneMailPerAddress(t *testing.T) {
 		publication.DuplicateReportIDs = append(publication.DuplicateReportIDs, server.Submit(submission).ID)
 	}
 	reportID := publication.DuplicateReportIDs[0]
-	apptest.ExpectEqual(t, []rowSummary{{reportID, 500}}, summarizeRows(expert.GetQueue("")))
+	testutil.AssertEqual(t, []rowSummary{{reportID, 500}}, summarizeRows(expert.GetQueue("")))
 
 	expert.SaveVerdict(reportID, publication)
 
 	waitUntilNoTickets(t, server)
-	apptest.ExpectEqual(t, api.StatusCounts{Verified: 500}, expert.GetQueue("").CountsByStatus)
+	testutil.AssertEqual(t, api.StatusCounts{Verified: 500}, expert.GetQueue("").CountsByStatus)
 	for index := range 100 {
-		apptest.ExpectEqual(t, 1, len(server.SMTP.MessagesTo(fmt.Sprintf("reader%d@mail.example", index))))
+		testutil.AssertEqual(t, 1, len(server.SMTP.MessagesTo(fmt.Sprintf("reader%d@mail.example", index))))
 	}
 }
 
@@ -120,7 +122,7 @@ func TestSavingDraftAssignsOnlyItsReport(t *testing.T) {
 
 	expert.SaveVerdict(server.SubmitURL(articleURL), draft)
 
-	apptest.ExpectEqual(t, api.StatusCounts{Received: 1, InReview: 1}, expert.GetQueue("").CountsByStatus)
+	testutil.AssertEqual(t, api.StatusCounts{Received: 1, InReview: 1}, expert.GetQueue("").CountsByStatus)
 }
 
 func TestDraftIsHiddenFromReaders(t *testing.T) {
@@ -148,7 +150,7 @@ func TestDraftSurvivesRelease(t *testing.T) {
 
 	assignee.Act(reportID, "release", nil).ExpectStatus(http.StatusOK)
 
-	apptest.ExpectEqual(t, "Incomplete", assignee.GetReport(reportID).DraftVerdict.ClaimTitle)
+	testutil.AssertEqual(t, "Incomplete", assignee.GetReport(reportID).DraftVerdict.ClaimTitle)
 }
 
 func TestRejectDeletesDraft(t *testing.T) {
@@ -158,5 +160,5 @@ func TestRejectDeletesDraft(t *testing.T) {
 
 	assignee.Act(reportID, "reject", satireRejection).ExpectStatus(http.StatusOK)
 
-	apptest.ExpectEqual(t, 0, countRows(t, server, "verdicts"))
+	testutil.AssertEqual(t, 0, countRows(t, server, "verdicts"))
 }

@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
@@ -32,7 +34,7 @@ func TestQueueListsMostReportedFirstThenOldest(t *testing.T) {
 	group := server.SubmitURL(articleURL)
 	server.SubmitURL("http://www.news.example/articles/42/?utm_source=chat")
 
-	apptest.ExpectEqual(t, []rowSummary{{group, 2}, {older, 1}, {newer, 1}}, summarizeRows(expert.GetQueue("status=received")))
+	testutil.AssertEqual(t, []rowSummary{{group, 2}, {older, 1}, {newer, 1}}, summarizeRows(expert.GetQueue("status=received")))
 }
 
 func TestQueueNeverGroupsHomePages(t *testing.T) {
@@ -40,7 +42,7 @@ func TestQueueNeverGroupsHomePages(t *testing.T) {
 	server, expert := startWithMember(t, model.RoleExpert)
 	first, second := server.SubmitURL("https://news.example/"), server.SubmitURL("https://news.example/")
 
-	apptest.ExpectEqual(t, []rowSummary{{first, 1}, {second, 1}}, summarizeRows(expert.GetQueue("")))
+	testutil.AssertEqual(t, []rowSummary{{first, 1}, {second, 1}}, summarizeRows(expert.GetQueue("")))
 }
 
 func TestQueueListsLastClosedFirst(t *testing.T) {
@@ -50,7 +52,7 @@ func TestQueueListsLastClosedFirst(t *testing.T) {
 	expert.Act(newer, "reject", api.Rejection{Reason: "Satire."}).ExpectStatus(http.StatusOK)
 	expert.Act(older, "reject", api.Rejection{Reason: "Satire."}).ExpectStatus(http.StatusOK)
 
-	apptest.ExpectEqual(t, []rowSummary{{older, 1}, {newer, 1}}, summarizeRows(expert.GetQueue("status=rejected")))
+	testutil.AssertEqual(t, []rowSummary{{older, 1}, {newer, 1}}, summarizeRows(expert.GetQueue("status=rejected")))
 }
 
 func TestQueueCountsReportsByStatus(t *testing.T) {
@@ -61,7 +63,7 @@ func TestQueueCountsReportsByStatus(t *testing.T) {
 	expert.Act(server.SubmitURL(articleURL), "assign", nil).ExpectStatus(http.StatusOK)
 	expert.Publish(apptest.NewPublication())
 
-	apptest.ExpectEqual(t, api.StatusCounts{Received: 2, InReview: 1, Verified: 1}, expert.GetQueue("").CountsByStatus)
+	testutil.AssertEqual(t, api.StatusCounts{Received: 2, InReview: 1, Verified: 1}, expert.GetQueue("").CountsByStatus)
 }
 
 func TestQueueCursorReachesEveryRowOnce(t *testing.T) {
@@ -75,8 +77,8 @@ func TestQueueCursorReachesEveryRowOnce(t *testing.T) {
 	firstPage := expert.GetQueue("")
 	lastPage := expert.GetQueue("cursor=" + *firstPage.NextCursor)
 
-	apptest.ExpectEqual(t, expected, append(summarizeRows(firstPage), summarizeRows(lastPage)...))
-	apptest.ExpectEqual(t, nil, lastPage.NextCursor)
+	testutil.AssertEqual(t, expected, append(summarizeRows(firstPage), summarizeRows(lastPage)...))
+	testutil.AssertEqual(t, nil, lastPage.NextCursor)
 }
 
 func TestQueueRefusesUnknownStatus(t *testing.T) {
@@ -95,7 +97,7 @@ func TestDuplicatesArePagedOldestFirst(t *testing.T) {
 	firstPage := apptest.Decode[api.DuplicatePage](expert.Get(path), http.StatusOK)
 	lastPage := apptest.Decode[api.DuplicatePage](expert.Get(path+"&cursor="+*firstPage.NextCursor), http.StatusOK)
 
-	apptest.ExpectEqual(t, expected, []uuid.UUID{firstPage.Items[0].ID, lastPage.Items[0].ID})
+	testutil.AssertEqual(t, expected, []uuid.UUID{firstPage.Items[0].ID, lastPage.Items[0].ID})
 }
 
 func TestReportNamesWhoReviewsItsPublication(t *testing.T) {
@@ -105,5 +107,5 @@ func TestReportNamesWhoReviewsItsPublication(t *testing.T) {
 
 	actual := expert.GetReport(server.SubmitURL(articleURL))
 
-	apptest.ExpectEqual(t, []model.StaffProfile{expert.StaffProfile}, actual.DuplicateAssignees)
+	testutil.AssertEqual(t, []model.StaffProfile{expert.StaffProfile}, actual.DuplicateAssignees)
 }

@@ -6,6 +6,8 @@ import (
 	"net/netip"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"lakmus/server/internal/app"
 	"lakmus/server/internal/apptest"
 )
@@ -56,7 +58,7 @@ func TestExemptNetworkHasNoPerIPLimit(t *testing.T) {
 
 	actual := countAcceptedRequests("/staff/session", 2*signInLimit, func(int) apptest.Client { return server.Client })
 
-	apptest.ExpectEqual(t, 2*signInLimit, actual)
+	testutil.AssertEqual(t, 2*signInLimit, actual)
 }
 
 func TestForwardedAddressFromUntrustedPeerIsIgnored(t *testing.T) {
@@ -74,5 +76,5 @@ func TestClientsBehindTrustedProxyHaveSeparateLimits(t *testing.T) {
 
 	actual := countAcceptedRequests("/staff/session", 2*signInLimit, forwardEachFromNewAddress(server))
 
-	apptest.ExpectEqual(t, 2*signInLimit, actual)
+	testutil.AssertEqual(t, 2*signInLimit, actual)
 }

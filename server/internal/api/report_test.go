@@ -6,6 +6,8 @@ import (
 	"testing"
 	"time"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
@@ -22,7 +24,7 @@ func TestSubmitStoresCleanedFields(t *testing.T) {
 	actual := expert.GetReport(server.Submit(submission).ID)
 
 	expected := []string{"https://żółw.example/łódź", "xn--w-uga1v8h.example", "Czy to правда? 🤔", "received"}
-	apptest.ExpectEqual(t, expected, []string{actual.URL, actual.URLHost, actual.Question, string(actual.Status)})
+	testutil.AssertEqual(t, expected, []string{actual.URL, actual.URLHost, actual.Question, string(actual.Status)})
 }
 
 func TestSubmitNamesInvalidFieldAndStoresNothing(t *testing.T) {
@@ -33,7 +35,7 @@ func TestSubmitNamesInvalidFieldAndStoresNothing(t *testing.T) {
 
 	server.Post("/reports", submission).ExpectFieldError("question", model.FieldTooShort)
 
-	apptest.ExpectEqual(t, 0, countRows(t, server, "reports")+countRows(t, server, "notification_tickets"))
+	testutil.AssertEqual(t, 0, countRows(t, server, "reports")+countRows(t, server, "notification_tickets"))
 }
 
 func TestRepeatedSubmissionReturnsFirstReceipt(t *testing.T) {
@@ -45,7 +47,7 @@ func TestRepeatedSubmissionReturnsFirstReceipt(t *testing.T) {
 
 	actual := apptest.Decode[api.Receipt](server.Post("/reports", submission), http.StatusOK)
 
-	apptest.ExpectEqual(t, expected, actual)
+	testutil.AssertEqual(t, expected, actual)
 }
 
 func TestParallelRepeatsStoreOneReport(t *testing.T) {
@@ -55,7 +57,7 @@ func TestParallelRepeatsStoreOneReport(t *testing.T) {
 
 	actual := countStatuses(10, func(int) apptest.Response { return server.Post("/reports", submission) })
 
-	apptest.ExpectEqual(t, map[int]int{http.StatusCreated: 1, http.StatusOK: 9}, actual)
+	testutil.AssertEqual(t, map[int]int{http.StatusCreated: 1, http.StatusOK: 9}, actual)
 }
 
 func TestReportIDOfAnotherDeviceConflicts(t *testing.T) {
@@ -114,8 +116,8 @@ func TestFiftyParallelReportsFromOneDeviceStoreTen(t *testing.T) {
 
 	actual := countStatuses(50, func(int) apptest.Response { return server.Post("/reports", newDeviceSubmission()) })
 
-	apptest.ExpectEqual(t, map[int]int{http.StatusCreated: 10, http.StatusTooManyRequests: 40}, actual)
-	apptest.ExpectEqual(t, 10, countRows(t, server, "reports"))
+	testutil.AssertEqual(t, map[int]int{http.StatusCreated: 10, http.StatusTooManyRequests: 40}, actual)
+	testutil.AssertEqual(t, 10, countRows(t, server, "reports"))
 }
 
 func TestStatusListsKnownReportsOnly(t *testing.T) {
@@ -127,7 +129,7 @@ func TestStatusListsKnownReportsOnly(t *testing.T) {
 	response := server.Get("/reports/status?ids=" + uuid.NewString() + ",malformed," + receipt.ID.String())
 
 	expected := []api.ReportProgress{{ID: receipt.ID, RefCode: receipt.RefCode, Status: model.StatusRejected, RejectReason: new("An opinion.")}}
-	apptest.ExpectEqual(t, expected, apptest.Decode[api.ReportProgressList](response, http.StatusOK).Items)
+	testutil.AssertEqual(t, expected, apptest.Decode[api.ReportProgressList](response, http.StatusOK).Items)
 }
 
 func TestStatusRefusesMoreThanFiftyIDs(t *testing.T) {

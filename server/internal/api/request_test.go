@@ -10,6 +10,8 @@ import (
 	"testing"
 	"time"
 
+	"lakmus/server/internal/testutil"
+
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
 )
@@ -18,11 +20,11 @@ import (
 func startRawRequest(t *testing.T, server *apptest.Server, text string) net.Conn {
 	t.Helper()
 	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", strings.TrimPrefix(server.URL, "http://"))
-	apptest.Check(t, err)
-	t.Cleanup(func() { apptest.Check(t, connection.Close()) })
-	apptest.Check(t, connection.SetDeadline(time.Now().Add(time.Minute)))
+	testutil.RequireNoError(t, err)
+	t.Cleanup(func() { testutil.RequireNoError(t, connection.Close()) })
+	testutil.RequireNoError(t, connection.SetDeadline(time.Now().Add(time.Minute)))
 	_, err = io.WriteString(connection, text)
-	apptest.Check(t, err)
+	testutil.RequireNoError(t, err)
 	return connection
 }
 
@@ -33,7 +35,7 @@ func formatPostHeader(path string, contentLength int) string {
 func readStatusLine(t *testing.T, connection net.Conn) string {
 	t.Helper()
 	line, err := bufio.NewReader(connection).ReadString('\r')
-	apptest.Check(t, err)
+	testutil.RequireNoError(t, err)
 	return strings.TrimSpace(line)
 }
 
@@ -49,7 +51,7 @@ func TestWrongTypeNamesField(t *testing.T) {
 	t.Parallel()
 	problem := apptest.Start(t).Post("/reports", []byte(`{"question": 7}`)).ExpectProblem(http.StatusBadRequest, model.CodeMalformedRequest)
 
-	apptest.ExpectEqual(t, &[]model.FieldError{{Field: "question", Code: model.FieldInvalidValue}}, problem.Errors)
+	testutil.AssertEqual(t, &[]model.FieldError{{Field: "question", Code: model.FieldInvalidValue}}, problem.Errors)
 }
 
 func TestOversizedBodyIsRefusedBeforeItArrives(t *testing.T) {
@@ -58,7 +60,7 @@ func TestOversizedBodyIsRefusedBeforeItArrives(t *testing.T) {
 	for _, path := range []string{"/reports", "/uploads"} {
 		connection := startRawRequest(t, server, formatPostHeader(path, 1<<30))
 
-		apptest.ExpectEqual(t, "HTTP/1.1 413 Request Entity Too Large", readStatusLine(t, connection))
+		testutil.AssertEqual(t, "HTTP/1.1 413 Request Entity Too Large", readStatusLine(t, connection))
 	}
 }
 
@@ -68,7 +70,7 @@ func TestOversizedChunkedBodyIsRefused(t *testing.T) {
 	request := fmt.Sprintf("POST /reports HTTP/1.1\r\nHost: lakmus.example\r\nTransfer-Encoding: chunked\r\n\r\n%x\r\n%s\r\n0\r\n\r\n",
 		chunkSize, strings.Repeat(" ", chunkSize))
 
-	apptest.ExpectEqual(t, "HTTP/1.1 413 Request Entity Too Large", readStatusLine(t, startRawRequest(t, apptest.Start(t), request)))
+	testutil.AssertEqual(t, "HTTP/1.1 413 Request Entity Too Large", readStatusLine(t, startRawRequest(t, apptest.Start(t), request)))
 }
 
 func TestStalledHeaderIsDisconnected(t *testing.T) {
@@ -88,7 +90,7 @@ func TestStalledBodiesAreRefused(t *testing.T) {
 		startRawRequest(t, server, formatPostHeader("/uploads", 100)+"-"),
 	}
 	for _, connection := range connections {
-		apptest.ExpectEqual(t, "HTTP/1.1 400 Bad Request", readStatusLine(t, connection))
+		testutil.AssertEqual(t, "HTTP/1.1 400 Bad Request", readStatusLine(t, connection))
 	}
 }
 

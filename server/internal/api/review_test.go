@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
@@ -28,7 +30,7 @@ func TestAssignConflictNamesAssignee(t *testing.T) {
 
 	problem := server.CreateMember(model.RoleEditor).Act(reportID, "assign", nil).ExpectProblem(http.StatusConflict, model.CodeAlreadyAssigned)
 
-	apptest.ExpectEqual(t, &assignee.StaffProfile, problem.Assignee)
+	testutil.AssertEqual(t, &assignee.StaffProfile, problem.Assignee)
 }
 
 func TestOneOfTwentySimultaneousAssignsWins(t *testing.T) {
@@ -42,7 +44,7 @@ func TestOneOfTwentySimultaneousAssignsWins(t *testing.T) {
 
 	actual := countStatuses(20, func(index int) apptest.Response { return members[index].Act(reportID, "assign", nil) })
 
-	apptest.ExpectEqual(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 19}, actual)
+	testutil.AssertEqual(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 19}, actual)
 }
 
 func TestOverlappingSelectionsDoNotDeadlock(t *testing.T) {
@@ -57,7 +59,7 @@ func TestOverlappingSelectionsDoNotDeadlock(t *testing.T) {
 		return expert.Act(reportIDs[index], "assign", api.Selection{DuplicateReportIds: &reportIDs})
 	})
 
-	apptest.ExpectEqual(t, map[int]int{http.StatusOK: 20}, actual)
+	testutil.AssertEqual(t, map[int]int{http.StatusOK: 20}, actual)
 }
 
 func TestReleaseReturnsReportToQueue(t *testing.T) {
@@ -66,7 +68,7 @@ func TestReleaseReturnsReportToQueue(t *testing.T) {
 
 	assignee.Act(reportID, "release", nil).ExpectStatus(http.StatusOK)
 
-	apptest.ExpectEqual(t, api.StatusCounts{Received: 1}, assignee.GetQueue("").CountsByStatus)
+	testutil.AssertEqual(t, api.StatusCounts{Received: 1}, assignee.GetQueue("").CountsByStatus)
 }
 
 func TestExpertCannotCloseAnotherPersonsReport(t *testing.T) {
@@ -96,7 +98,7 @@ func TestRejectMailsReasonAndDeletesTicket(t *testing.T) {
 
 	assignee.Act(reportID, "reject", satireRejection).ExpectStatus(http.StatusOK)
 
-	expectContains(t, server.WaitForMail(1)[0].Text, satireRejection.Reason)
+	testutil.AssertContains(t, server.WaitForMail(1)[0].Text, satireRejection.Reason)
 	waitUntilNoTickets(t, server)
 }
 
@@ -119,7 +121,7 @@ func TestActionSkipsIneligibleDuplicates(t *testing.T) {
 	response := server.CreateMember(model.RoleEditor).Act(reportID, "assign", api.Selection{DuplicateReportIds: &duplicateIDs})
 
 	expected := api.ActionResult{ID: reportID, Status: model.StatusInReview, ReportCount: 2, SkippedReportIds: skippedIDs}
-	apptest.ExpectEqual(t, expected, apptest.Decode[api.ActionResult](response, http.StatusOK))
+	testutil.AssertEqual(t, expected, apptest.Decode[api.ActionResult](response, http.StatusOK))
 }
 
 func TestActionRefusesMoreThan5000Duplicates(t *testing.T) {
@@ -137,7 +139,7 @@ func TestLinkMailsExistingVerdict(t *testing.T) {
 
 	assignee.Act(reportID, "link", api.VerdictLink{VerdictID: verdictID}).ExpectStatus(http.StatusOK)
 
-	expectContains(t, server.WaitForMail(2)[1].Text, "/verdict/"+verdictID.String())
+	testutil.AssertContains(t, server.WaitForMail(2)[1].Text, "/verdict/"+verdictID.String())
 }
 
 func TestLinkRaisesReportCount(t *testing.T) {
@@ -147,7 +149,7 @@ func TestLinkRaisesReportCount(t *testing.T) {
 
 	assignee.Act(reportID, "link", api.VerdictLink{VerdictID: verdictID}).ExpectStatus(http.StatusOK)
 
-	apptest.ExpectEqual(t, 2, server.GetVerdict(verdictID).ReportCount)
+	testutil.AssertEqual(t, 2, server.GetVerdict(verdictID).ReportCount)
 }
 
 func TestLinkRefusesDraftVerdict(t *testing.T) {

@@ -7,6 +7,8 @@ import (
 	"testing"
 	"time"
 
+	"lakmus/server/internal/testutil"
+
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
@@ -41,7 +43,7 @@ func TestSignInDoesNotRevealWhetherAccountExists(t *testing.T) {
 
 	actual := signIn(server, "unknown@team.example", "incorrect")
 
-	apptest.ExpectEqual(t, string(expected.Body), string(actual.Body))
+	testutil.AssertEqual(t, string(expected.Body), string(actual.Body))
 }
 
 func TestSignInRefusesPasswordWithSuffixPast72Bytes(t *testing.T) {
@@ -109,7 +111,7 @@ func TestExpiryJobDeletesExpiredSessions(t *testing.T) {
 	server, _ := startWithMember(t, model.RoleExpert)
 	server.AdvanceClock(staff.SessionLifetime)
 
-	apptest.Check(t, server.App.DeleteExpiredData(t.Context()))
+	testutil.RequireNoError(t, server.App.DeleteExpiredData(t.Context()))
 
-	apptest.ExpectEqual(t, 0, countRows(t, server, "staff_sessions"))
+	testutil.AssertEqual(t, 0, countRows(t, server, "staff_sessions"))
 }

@@ -29,6 +29,8 @@ var upgrader = websocket.Upgrader{
 }
 
 func (s *server) streamEvents(w http.ResponseWriter, r *http.Request) {
+	s.Sockets.handlers.Add(1)
+	defer s.Sockets.handlers.Done()
 	socket, err := upgrader.Upgrade(w, r, nil)
 	if err != nil {
 		return // The upgrader has answered.

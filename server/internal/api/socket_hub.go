@@ -11,6 +11,8 @@ type SocketHub struct {
 	mutex         sync.Mutex
 	subscriptions map[subscription]struct{}
 	closed        chan struct{}
+	// handlers counts the running socket handlers, which http.Server.Shutdown does not wait for.
+	handlers sync.WaitGroup
 }
 
 // subscription holds at most one pending signal of each kind, which coalesces a burst.
@@ -41,6 +43,7 @@ func (h *SocketHub) HandleEvent(event store.Event) {
 // Close ends every socket, so that its client reconnects to another replica. Call it once.
 func (h *SocketHub) Close() {
 	close(h.closed)
+	h.handlers.Wait()
 }
 
 func (h *SocketHub) subscribe() subscription {

@@ -6,6 +6,8 @@ import (
 	"testing"
 	"time"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/gorilla/websocket"
 
 	"lakmus/server/internal/api"
@@ -16,20 +18,20 @@ import (
 func openSocket(t *testing.T, server *apptest.Server, token string) *websocket.Conn {
 	t.Helper()
 	socket, response, err := websocket.DefaultDialer.DialContext(t.Context(), strings.Replace(server.URL, "http", "ws", 1)+"/staff/events", nil)
-	apptest.Check(t, err)
-	apptest.Check(t, response.Body.Close())
-	t.Cleanup(func() { apptest.Check(t, socket.Close()) })
+	testutil.RequireNoError(t, err)
+	testutil.RequireNoError(t, response.Body.Close())
+	t.Cleanup(func() { testutil.RequireNoError(t, socket.Close()) })
 	// Shorter than the ping interval, whose own token check would hide a missed revocation.
-	apptest.Check(t, socket.SetReadDeadline(time.Now().Add(20*time.Second)))
-	apptest.Check(t, socket.WriteJSON(map[string]string{"token": token}))
+	testutil.RequireNoError(t, socket.SetReadDeadline(time.Now().Add(20*time.Second)))
+	testutil.RequireNoError(t, socket.WriteJSON(map[string]string{"token": token}))
 	return socket
 }
 
 func expectQueueEvent(t *testing.T, socket *websocket.Conn) {
 	t.Helper()
 	var actual api.QueueEvent
-	apptest.Check(t, socket.ReadJSON(&actual))
-	apptest.ExpectEqual(t, api.QueueEvent{Type: api.QueueChanged}, actual)
+	testutil.RequireNoError(t, socket.ReadJSON(&actual))
+	testutil.AssertEqual(t, api.QueueEvent{Type: api.QueueChanged}, actual)
 }
 
 // countEventsUntilRefusal reads until the server closes the socket as unauthorized.
@@ -74,7 +76,7 @@ func TestSocketRefusesInvalidTokenBeforeAnyEvent(t *testing.T) {
 	t.Parallel()
 	socket := openSocket(t, apptest.Start(t), "invalid")
 
-	apptest.ExpectEqual(t, 0, countEventsUntilRefusal(t, socket))
+	testutil.AssertEqual(t, 0, countEventsUntilRefusal(t, socket))
 }
 
 func TestDeactivationClosesSocket(t *testing.T) {

@@ -2,9 +2,10 @@ package api_test
 
 import (
 	"net/http"
-	"strings"
 	"sync"
 	"testing"
+
+	"lakmus/server/internal/testutil"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -41,32 +42,16 @@ func startWithMember(t *testing.T, role model.Role) (*apptest.Server, apptest.Me
 func countRows(t *testing.T, server *apptest.Server, table string) int {
 	t.Helper()
 	connection, err := pgx.Connect(t.Context(), server.DatabaseURL)
-	apptest.Check(t, err)
-	defer func() { apptest.Check(t, connection.Close(t.Context())) }()
+	testutil.RequireNoError(t, err)
+	defer func() { testutil.RequireNoError(t, connection.Close(t.Context())) }()
 	var rowCount int
-	apptest.Check(t, connection.QueryRow(t.Context(), "SELECT count(*) FROM "+pgx.Identifier{table}.Sanitize()).Scan(&rowCount))
+	testutil.RequireNoError(t, connection.QueryRow(t.Context(), "SELECT count(*) FROM "+pgx.Identifier{table}.Sanitize()).Scan(&rowCount))
 	return rowCount
 }
 
 func waitUntilNoTickets(t *testing.T, server *apptest.Server) {
 	t.Helper()
-	apptest.WaitUntil(t, "no ticket is left", func() bool { return countRows(t, server, "notification_tickets") == 0 })
-}
-
-func expectContains(t *testing.T, text, expectedPart string) {
-	t.Helper()
-	if !strings.Contains(text, expectedPart) {
-		t.Errorf("expected %q in:\n%s", expectedPart, text)
-	}
-}
-
-func expectAbsent(t *testing.T, text string, secrets ...string) {
-	t.Helper()
-	for _, secret := range secrets {
-		if strings.Contains(strings.ToLower(text), strings.ToLower(secret)) {
-			t.Errorf("expected no %q in:\n%s", secret, text)
-		}
-	}
+	testutil.WaitUntil(t, "no ticket is left", func() bool { return countRows(t, server, "notification_tickets") == 0 })
 }
 
 func listCardIDs(page api.VerdictPage) []uuid.UUID {

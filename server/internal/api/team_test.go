@@ -6,6 +6,8 @@ import (
 	"strings"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
@@ -75,7 +77,7 @@ func TestDeactivationReturnsOpenReportsToQueue(t *testing.T) {
 
 	changeUser(editor, assignee.ID, deactivation).ExpectStatus(http.StatusOK)
 
-	apptest.ExpectEqual(t, api.StatusCounts{Received: 1, Verified: 1}, editor.GetQueue("").CountsByStatus)
+	testutil.AssertEqual(t, api.StatusCounts{Received: 1, Verified: 1}, editor.GetQueue("").CountsByStatus)
 }
 
 func TestActionAuthenticatedBeforeDeactivationIsRefused(t *testing.T) {
@@ -85,7 +87,7 @@ func TestActionAuthenticatedBeforeDeactivationIsRefused(t *testing.T) {
 
 	_, err := server.App.Reviews.Assign(t.Context(), expert.ID, review.Selection{ReportID: server.SubmitURL(articleURL)})
 
-	apptest.ExpectEqual(t, true, model.HasCode(err, model.CodeUnauthorized))
+	testutil.AssertEqual(t, true, model.HasCode(err, model.CodeUnauthorized))
 }
 
 func TestLastEditorCannotBeRemoved(t *testing.T) {
@@ -103,5 +105,5 @@ func TestOneOfTwoEditorsLeavingSimultaneouslyStays(t *testing.T) {
 
 	actual := countStatuses(2, func(index int) apptest.Response { return changeUser(editors[index], editors[index].ID, deactivation) })
 
-	apptest.ExpectEqual(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 1}, actual)
+	testutil.AssertEqual(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 1}, actual)
 }

@@ -6,6 +6,8 @@ import (
 	"strings"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
@@ -25,14 +27,14 @@ func publishNewestFirst(member apptest.Member, count int) []uuid.UUID {
 
 func TestEmptyDatabaseListsNoVerdicts(t *testing.T) {
 	t.Parallel()
-	apptest.ExpectEqual(t, api.VerdictPage{Items: []model.VerdictCard{}}, apptest.Start(t).ListVerdicts(""))
+	testutil.AssertEqual(t, api.VerdictPage{Items: []model.VerdictCard{}}, apptest.Start(t).ListVerdicts(""))
 }
 
 func TestCategoriesHaveBothNames(t *testing.T) {
 	t.Parallel()
 	actual := apptest.Decode[api.CategoryList](apptest.Start(t).Get("/categories"), http.StatusOK).Items[0]
 
-	apptest.ExpectEqual(t, model.Category{ID: "health", NameEn: "Health", NamePl: "Zdrowie", Sort: 1}, actual)
+	testutil.AssertEqual(t, model.Category{ID: "health", NameEn: "Health", NamePl: "Zdrowie", Sort: 1}, actual)
 }
 
 func TestVerdictIsListedOnlyUnderItsCategory(t *testing.T) {
@@ -41,8 +43,8 @@ func TestVerdictIsListedOnlyUnderItsCategory(t *testing.T) {
 
 	verdictID := expert.Publish(apptest.NewPublication())
 
-	apptest.ExpectEqual(t, []uuid.UUID{verdictID}, listCardIDs(server.ListVerdicts("category=health")))
-	apptest.ExpectEqual(t, []uuid.UUID{}, listCardIDs(server.ListVerdicts("category=economy")))
+	testutil.AssertEqual(t, []uuid.UUID{verdictID}, listCardIDs(server.ListVerdicts("category=health")))
+	testutil.AssertEqual(t, []uuid.UUID{}, listCardIDs(server.ListVerdicts("category=economy")))
 }
 
 func TestPageNumberSelectsPage(t *testing.T) {
@@ -50,7 +52,7 @@ func TestPageNumberSelectsPage(t *testing.T) {
 	server, expert := startWithMember(t, model.RoleExpert)
 	ids := publishNewestFirst(expert, 5)
 
-	apptest.ExpectEqual(t, ids[2:4], listCardIDs(server.ListVerdicts("limit=2&page=2")))
+	testutil.AssertEqual(t, ids[2:4], listCardIDs(server.ListVerdicts("limit=2&page=2")))
 }
 
 func TestCursorIgnoresVerdictPublishedBetweenPages(t *testing.T) {
@@ -62,8 +64,8 @@ func TestCursorIgnoresVerdictPublishedBetweenPages(t *testing.T) {
 
 	actual := server.ListVerdicts("limit=2&cursor=" + cursor)
 
-	apptest.ExpectEqual(t, ids[2:], listCardIDs(actual))
-	apptest.ExpectEqual(t, nil, actual.NextCursor)
+	testutil.AssertEqual(t, ids[2:], listCardIDs(actual))
+	testutil.AssertEqual(t, nil, actual.NextCursor)
 }
 
 func TestListRefusesInvalidParameters(t *testing.T) {
@@ -93,7 +95,7 @@ func TestVerdictDetailHasEveryPublicField(t *testing.T) {
 
 	actual := server.GetVerdict(verdictID)
 
-	apptest.ExpectEqual(t, api.Verdict{
+	testutil.AssertEqual(t, api.Verdict{
 		ID:          verdictID,
 		ClaimTitle:  publication.ClaimTitle,
 		Value:       new(model.RatingFalse),

@@ -8,6 +8,8 @@ import (
 	"net/http"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/model"
 )
@@ -69,19 +71,19 @@ func (c Client) Send(method, path string, body any) Response {
 	if !isEncoded && body != nil {
 		var err error
 		payload, err = json.Marshal(body)
-		Check(c.t, err)
+		testutil.RequireNoError(c.t, err)
 	}
 	request, err := http.NewRequestWithContext(c.t.Context(), method, c.URL+path, bytes.NewReader(payload))
-	Check(c.t, err)
+	testutil.RequireNoError(c.t, err)
 	request.Header.Set("Content-Type", "application/json")
 	maps.Copy(request.Header, c.header)
 
 	httpResponse, err := httpClient.Do(request)
-	Check(c.t, err)
-	defer func() { Check(c.t, httpResponse.Body.Close()) }()
+	testutil.RequireNoError(c.t, err)
+	defer func() { testutil.RequireNoError(c.t, httpResponse.Body.Close()) }()
 	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header, t: c.t}
 	response.Body, err = io.ReadAll(httpResponse.Body)
-	Check(c.t, err)
+	testutil.RequireNoError(c.t, err)
 	if err := validateResponse(request, response); err != nil {
 		c.t.Errorf("%s %s breaks openapi.yaml: %v", method, path, err)
 	}
@@ -101,7 +103,7 @@ func (r Response) ExpectStatus(expected int) Response {
 func (r Response) ExpectProblem(expectedStatus int, expectedCode model.ErrorCode) api.Problem {
 	r.t.Helper()
 	problem := Decode[api.Problem](r, expectedStatus)
-	ExpectEqual(r.t, expectedCode, problem.Code)
+	testutil.AssertEqual(r.t, expectedCode, problem.Code)
 	return problem
 }
 
@@ -109,13 +111,13 @@ func (r Response) ExpectProblem(expectedStatus int, expectedCode model.ErrorCode
 func (r Response) ExpectFieldError(expectedField string, expectedCode model.FieldCode) {
 	r.t.Helper()
 	problem := r.ExpectProblem(http.StatusUnprocessableEntity, model.CodeValidationFailed)
-	ExpectEqual(r.t, &[]model.FieldError{{Field: expectedField, Code: expectedCode}}, problem.Errors)
+	testutil.AssertEqual(r.t, &[]model.FieldError{{Field: expectedField, Code: expectedCode}}, problem.Errors)
 }
 
 // Decode checks the response's status and returns its JSON body.
 func Decode[Body any](response Response, expectedStatus int) Body {
 	response.t.Helper()
 	var body Body
-	Check(response.t, json.Unmarshal(response.ExpectStatus(expectedStatus).Body, &body))
+	testutil.RequireNoError(response.t, json.Unmarshal(response.ExpectStatus(expectedStatus).Body, &body))
 	return body
 }

@@ -8,6 +8,8 @@ import (
 	"mime/multipart"
 	"net/http"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
@@ -29,7 +31,7 @@ func (s *Server) CreateMember(role model.Role) Member {
 	member := Member{Email: rand.Text() + "@team.example", Password: rand.Text()}
 	input := model.NewStaffUser{Email: member.Email, DisplayName: "Test " + string(role), Role: role, Password: member.Password}
 	_, err := s.App.Staff.CreateUser(s.t.Context(), input)
-	Check(s.t, err)
+	testutil.RequireNoError(s.t, err)
 	return s.SignIn(member)
 }
 
@@ -127,10 +129,10 @@ func (c Client) PostFile(field string, content []byte) Response {
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
 	part, err := form.CreateFormFile(field, "screenshot.jpg")
-	Check(c.t, err)
+	testutil.RequireNoError(c.t, err)
 	_, err = part.Write(content)
-	Check(c.t, err)
-	Check(c.t, form.Close())
+	testutil.RequireNoError(c.t, err)
+	testutil.RequireNoError(c.t, form.Close())
 	return c.WithHeader("Content-Type", form.FormDataContentType()).Post("/uploads", body.Bytes())
 }
 
@@ -138,6 +140,6 @@ func (c Client) PostFile(field string, content []byte) Response {
 func (c Client) UploadImage() string {
 	c.t.Helper()
 	var content bytes.Buffer
-	Check(c.t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, 40, 80)), nil))
+	testutil.RequireNoError(c.t, jpeg.Encode(&content, image.NewGray(image.Rect(0, 0, 40, 80)), nil))
 	return Decode[api.Upload](c.PostFile("file", content.Bytes()), http.StatusCreated).StorageKey
 }

@@ -3,16 +3,16 @@
 package apptest
 
 import (
-	"bytes"
 	"context"
 	"crypto/rand"
 	"log/slog"
 	"net"
 	"net/netip"
-	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
+
+	"lakmus/server/internal/testutil"
 
 	"gocloud.dev/blob/memblob"
 
@@ -35,7 +35,7 @@ type Server struct {
 	SMTP         *smtptest.Server
 
 	clockOffset atomic.Int64
-	logs        logBuffer
+	logs        testutil.LogBuffer
 }
 
 // Start starts a server on a new database, and stops it when the test ends. Loopback is exempt
@@ -45,10 +45,10 @@ func Start(t *testing.T, configure ...func(*app.Dependencies)) *Server {
 	server := &Server{DatabaseURL: postgrestest.NewDatabaseURL(t)}
 	var err error
 	server.SMTP, err = smtptest.Start(smtptest.Options{})
-	Check(t, err)
+	testutil.RequireNoError(t, err)
 	t.Cleanup(server.SMTP.Close)
 	sender, err := notification.NewSMTPSender(server.SMTP.URL(), "verdicts@lakmus.example")
-	Check(t, err)
+	testutil.RequireNoError(t, err)
 
 	server.Dependencies = app.Dependencies{
 		Config: config.Config{
@@ -67,7 +67,7 @@ func Start(t *testing.T, configure ...func(*app.Dependencies)) *Server {
 		apply(&server.Dependencies)
 	}
 	server.App, err = app.New(t.Context(), server.Dependencies)
-	Check(t, err)
+	testutil.RequireNoError(t, err)
 	server.Client = Client{t: t, URL: serveOnLoopback(t, server.App)}
 	return server
 }
@@ -75,10 +75,10 @@ func Start(t *testing.T, configure ...func(*app.Dependencies)) *Server {
 func serveOnLoopback(t *testing.T, server *app.App) (url string) {
 	t.Helper()
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	Check(t, err)
+	testutil.RequireNoError(t, err)
 	serveErrors := make(chan error)
 	go func() { serveErrors <- server.Serve(t.Context(), listener, server.Handler) }()
-	t.Cleanup(func() { Check(t, <-serveErrors) })
+	t.Cleanup(func() { testutil.RequireNoError(t, <-serveErrors) })
 	return "http://" + listener.Addr().String()
 }
 
@@ -89,18 +89,16 @@ func (s *Server) AdvanceClock(duration time.Duration) {
 
 // ReadLogs returns everything that the server has logged.
 func (s *Server) ReadLogs() string {
-	s.logs.mutex.Lock()
-	defer s.logs.mutex.Unlock()
-	return s.logs.buffer.String()
+	return s.logs.String()
 }
 
 // WaitForMail returns the sink's messages once there are at least count.
 func (s *Server) WaitForMail(count int) []smtptest.Message {
 	s.t.Helper()
-	ctx, cancel := context.WithTimeout(s.t.Context(), waitTimeout)
+	ctx, cancel := context.WithTimeout(s.t.Context(), testutil.Timeout)
 	defer cancel()
 	messages, err := s.SMTP.WaitForMessages(ctx, count)
-	Check(s.t, err)
+	testutil.RequireNoError(s.t, err)
 	return messages
 }
 
@@ -108,15 +106,4 @@ func generateKey() []byte {
 	key := make([]byte, 32)
 	rand.Read(key)
 	return key
-}
-
-type logBuffer struct {
-	mutex  sync.Mutex
-	buffer bytes.Buffer
-}
-
-func (b *logBuffer) Write(data []byte) (int, error) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.buffer.Write(data)
 }

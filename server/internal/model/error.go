@@ -13,7 +13,7 @@ type ErrorCode string
 const (
 	CodeMalformedRequest   ErrorCode = "malformed_request"
 	CodeUnauthorized       ErrorCode = "unauthorized"
-	CodeInvalidCredentials ErrorCode = "invalid_credentials" //nolint:gosec // An error code, not a credential.
+	CodeInvalidCredentials ErrorCode = "invalid_credentials"
 	CodeForbidden          ErrorCode = "forbidden"
 	CodeNotFound           ErrorCode = "not_found"
 	CodeMethodNotAllowed   ErrorCode = "method_not_allowed"

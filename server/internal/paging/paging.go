@@ -34,7 +34,7 @@ func EncodeCursor(cursor store.Cursor) (string, error) {
 // DecodeCursor reverses EncodeCursor. It returns nil for empty text, which means the first page.
 func DecodeCursor(text string) (*store.Cursor, error) {
 	if text == "" {
-		return nil, nil //nolint:nilnil // The store takes a nil cursor for the first page.
+		return nil, nil
 	}
 	var cursor store.Cursor
 	encoded, err := base64.RawURLEncoding.DecodeString(text)

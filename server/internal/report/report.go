@@ -171,7 +171,7 @@ func insertWithRefCode(ctx context.Context, tx store.Transaction, report model.R
 func generateRefCode() string {
 	code := make([]byte, refCodeLength)
 	for index := range code {
-		code[index] = refCodeAlphabet[rand.IntN(len(refCodeAlphabet))] //nolint:gosec // A reference code grants no access.
+		code[index] = refCodeAlphabet[rand.IntN(len(refCodeAlphabet))]
 	}
 	return string(code)
 }

@@ -21,7 +21,7 @@ const (
 
 // dummyPasswordHash is compared for an unknown address, so that the answer takes as long as for a
 // known one. It has bcrypt.DefaultCost.
-const dummyPasswordHash = "$2a$10$cTVPuKkLHM832QlDGjnGAOO6zeQAMi5L6B2DzMGoaCjNJhaRTzdm6" //nolint:gosec // No account has this hash.
+const dummyPasswordHash = "$2a$10$cTVPuKkLHM832QlDGjnGAOO6zeQAMi5L6B2DzMGoaCjNJhaRTzdm6"
 
 // digestEmail returns the lookup key of a sign-in address.
 func digestEmail(email string) []byte {

@@ -8,6 +8,8 @@ import (
 	"testing"
 	"time"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/apptest"
@@ -48,13 +50,13 @@ type workflow struct {
 func CheckStatusTransitions(t *testing.T, emptyStore store.Store) {
 	t.Helper()
 	keyring, err := notification.NewKeyring([][]byte{make([]byte, 32)})
-	apptest.Check(t, err)
+	testutil.RequireNoError(t, err)
 	w := &workflow{
 		t:       t,
 		store:   emptyStore,
 		reports: &report.Service{Store: emptyStore, Keyring: keyring, Now: time.Now},
 		reviews: &review.Service{Store: emptyStore, Keyring: keyring, Now: time.Now, OnPublish: func(context.Context) {}},
-		random:  rand.New(rand.NewPCG(randomSeed, 0)), //nolint:gosec // A fixed seed makes a failure repeatable.
+		random:  rand.New(rand.NewPCG(randomSeed, 0)),
 	}
 	for _, role := range []model.Role{model.RoleExpert, model.RoleOpinionLeader, model.RoleEditor} {
 		w.addMember(role)
@@ -71,7 +73,7 @@ func CheckStatusTransitions(t *testing.T, emptyStore store.Store) {
 func (w *workflow) addMember(role model.Role) {
 	profile := model.StaffProfile{ID: uuid.New(), DisplayName: string(role), Role: role}
 	user := model.StaffUser{StaffProfile: profile, EmailDigest: profile.ID[:], PasswordHash: []byte{}, IsActive: true}
-	apptest.Check(w.t, w.store.RunInTransaction(w.t.Context(), func(tx store.Transaction) error { return tx.InsertStaffUser(w.t.Context(), user) }))
+	testutil.RequireNoError(w.t, w.store.RunInTransaction(w.t.Context(), func(tx store.Transaction) error { return tx.InsertStaffUser(w.t.Context(), user) }))
 	w.team = append(w.team, profile)
 }
 
@@ -82,7 +84,7 @@ func (w *workflow) submitReports() {
 		submission := apptest.NewSubmission()
 		submission.URL = link
 		receipt, err := w.reports.Submit(w.t.Context(), submission)
-		apptest.Check(w.t, err)
+		testutil.RequireNoError(w.t, err)
 		w.reportIDs = append(w.reportIDs, receipt.ID)
 		w.expected[receipt.ID] = expectedReport{Status: model.StatusReceived}
 	}
@@ -149,7 +151,7 @@ func (w *workflow) moveToStatus(caller model.StaffProfile, selection review.Sele
 
 func (w *workflow) compareReports() {
 	reports, err := w.store.ListReports(w.t.Context(), w.reportIDs)
-	apptest.Check(w.t, err)
+	testutil.RequireNoError(w.t, err)
 	actual := map[uuid.UUID]expectedReport{}
 	for _, stored := range reports {
 		summary := expectedReport{Status: stored.Status}
@@ -157,18 +159,18 @@ func (w *workflow) compareReports() {
 			summary.AssigneeID = stored.Assignee.ID
 		}
 		actual[stored.ID] = summary
-		apptest.ExpectEqual(w.t, stored.Status == model.StatusVerified, stored.VerdictID != nil)
+		testutil.AssertEqual(w.t, stored.Status == model.StatusVerified, stored.VerdictID != nil)
 	}
-	apptest.ExpectEqual(w.t, w.expected, actual)
+	testutil.AssertEqual(w.t, w.expected, actual)
 	w.compareTickets()
 }
 
 // compareTickets checks that every open report has a ticket, and that only closed reports have mail due.
 func (w *workflow) compareTickets() {
 	tickets, err := w.store.ListTickets(w.t.Context(), w.reportIDs)
-	apptest.Check(w.t, err)
+	testutil.RequireNoError(w.t, err)
 	for id, expected := range w.expected {
 		isWaiting := slices.ContainsFunc(tickets, func(ticket model.Ticket) bool { return ticket.ReportID == id && ticket.DueAt == nil })
-		apptest.ExpectEqual(w.t, expected.Status.IsOpen(), isWaiting)
+		testutil.AssertEqual(w.t, expected.Status.IsOpen(), isWaiting)
 	}
 }
