@@ -26,7 +26,8 @@ export function useDraftAutosave(reportId, edit, { isEnabled }) {
         dispatch(submitVerdictDraft(reportId, options)),
       );
       const response = await lastRequestRef.current;
-      setHasFailed(Boolean(response.error));
+      // A conflict holds back autosave by itself, and its resolution is saved without a delay.
+      setHasFailed(Boolean(response.error) && response.error.code !== "stale_version");
       setPendingRequestCount((count) => count - 1);
       return response;
     },
@@ -40,12 +41,15 @@ export function useDraftAutosave(reportId, edit, { isEnabled }) {
 
   useEffect(() => {
     if (!shouldSave || isSaving) return undefined;
-    const timer = setTimeout(() => submitDraft(), hasFailed ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
+    const timer = setTimeout(
+      () => submitDraft({ isAutosave: true }),
+      hasFailed ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [fields, hasFailed, isSaving, shouldSave, submitDraft]);
 
   const saveOnLeave = useEffectEvent(() => {
-    if (shouldSave) submitDraft();
+    if (shouldSave) submitDraft({ isAutosave: true });
   });
   useEffect(() => () => saveOnLeave(), []);
 

@@ -30,7 +30,7 @@ export function useVerdictValidation(fields, { isCorrection = false } = {}) {
 
   return {
     errors: {
-      ...(refusal?.fields === fields && refusal.errors),
+      ...(refusal && refusal.fieldsJson === JSON.stringify(fields) && refusal.errors),
       ...(hasTriedPublishing ? publicationErrors : draftErrors),
     },
     focusRequest,
@@ -44,7 +44,7 @@ export function useVerdictValidation(fields, { isCorrection = false } = {}) {
       const errors = Object.fromEntries(
         error.errors?.map(({ field, code }) => [field, code]) ?? [],
       );
-      setRefusal({ fields, errors });
+      setRefusal({ fieldsJson: JSON.stringify(fields), errors });
       return !checkErrors(errors);
     },
   };

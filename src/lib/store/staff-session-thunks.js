@@ -49,9 +49,10 @@ export function startStaffSession(session) {
 
 /** Signs out on the phone at once. Resolves to whether the server has revoked the token too. */
 export function signOutStaff() {
-  return async (dispatch, getState, { httpClient }) => {
+  return async (dispatch, getState, { flushPersistor, httpClient }) => {
     const headers = { Authorization: `Bearer ${selectStaffToken(getState())}` };
     dispatch(staffSignedOut());
+    await flushPersistor();
     try {
       await httpClient.request({ url: "/staff/session", method: "DELETE", headers });
       return true;

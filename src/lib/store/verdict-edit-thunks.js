@@ -4,6 +4,7 @@ import { completeReviewAction, updateCachedReport } from "@/lib/store/review-thu
 import { selectStaffToken } from "@/lib/store/staff-session-slice";
 import {
   selectEditKey,
+  selectHasUnsavedEdit,
   selectVerdictEdit,
   verdictEdited,
   verdictEditSaved,
@@ -24,12 +25,17 @@ export function editVerdict(editKey, saved, changes) {
  * Sends the current text as the report's draft, or publishes it. Resolves to `{data}` or `{error}`.
  * Calls for one report must not overlap, because each needs the version from the one before.
  */
-export function submitVerdictDraft(reportId, { publish = false, duplicateReportIds } = {}) {
+export function submitVerdictDraft(
+  reportId,
+  { isAutosave = false, publish = false, duplicateReportIds } = {},
+) {
   return async (dispatch, getState) => {
     const editKey = selectEditKey(getState(), reportId);
     const getEdit = () => selectVerdictEdit(getState(), editKey);
     const hasSessionEnded = () => selectStaffToken(getState()) === null;
     if (hasSessionEnded()) return { error: { code: "unauthorized" } };
+    // A request that ran before this one may have saved or published the text already.
+    if (isAutosave && !selectHasUnsavedEdit(getState(), reportId)) return { data: null };
 
     // After a request with no response, only the server knows which version it holds.
     const forceRefetch = Boolean(getEdit()?.unconfirmedInput);
