@@ -85,6 +85,28 @@ test("acceptance check 5: marks reopen in place, and a tap deletes one", async (
   await expect(outline).toHaveAttribute("d", expectedPath.slice(expectedPath.lastIndexOf("M")));
 });
 
+test("a pinch zooms Markup without drawing a mark", async ({ page, context, form }) => {
+  await page.goto("/report");
+  await form.addScreenshots([screenshotPaths[0]]);
+  await form.openMarkup(1);
+  const [centerX, y] = await form.getCanvasPoint(0.5, 0.25);
+  const session = await context.newCDPSession(page);
+  async function dispatchTouch(type, offset) {
+    const touchPoints = [-offset, offset].map((x, id) => ({ id, x: centerX + x, y }));
+    await session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  }
+
+  await dispatchTouch("touchStart", 30);
+  for (let offset = 40; offset <= 140; offset += 10) {
+    await dispatchTouch("touchMove", offset);
+  }
+  await dispatchTouch("touchEnd", 140);
+
+  const [imageLeft] = await form.getCanvasPoint(0, 0);
+  expect(imageLeft).toBeLessThan(-100);
+  await expect(page.getByText("0 of 10")).toBeVisible();
+});
+
 test("acceptance check 7: an offline report becomes a draft", async ({ page, context, form }) => {
   await page.goto("/report");
   await form.fillFields(VALID_FIELDS);

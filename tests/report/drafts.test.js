@@ -50,6 +50,18 @@ describe("Save draft", () => {
     expect(getField("question")).toHaveDisplayValue(VALID_FIELDS.question);
   });
 
+  it("empties the form, so that the next report is another draft", async () => {
+    const { store } = await renderForm(VALID_FIELDS);
+    await pressButton("Save draft");
+    await openTab(/New report/);
+    expect(getField("url")).toHaveDisplayValue("");
+
+    fillFields({ question: "Another question" });
+    await pressButton("Save draft");
+
+    expect(selectDrafts(store.getState())).toHaveLength(2);
+  });
+
   it("refuses an empty form", async () => {
     const { store } = await renderForm({ question: "  " });
 

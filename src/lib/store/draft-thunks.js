@@ -54,7 +54,7 @@ export function saveDraft() {
       return false;
     }
     // Input that arrived during the write is not in the draft, so it stays in the form.
-    if (selectReportForm(getState()) === form) {
+    if (hasSameContent(selectReportForm(getState()), form)) {
       dispatch(formReplaced(createReportForm()));
       // A restart must not bring back the saved form: the next report would overwrite its draft.
       await dispatch(confirmPersisted("reportForm"));

@@ -21,7 +21,7 @@ function attachScreenshots(formId, parts) {
   return (dispatch, getState) => {
     const screenshots = parts.map((part) => ({ ...part, marks: [] }));
     const target = selectFormOrDraft(getState(), formId);
-    if (target === selectReportForm(getState())) {
+    if (selectReportForm(getState()).id === formId) {
       dispatch(screenshotsAdded(screenshots));
     } else {
       dispatch(draftSaved({ ...target, screenshots: [...target.screenshots, ...screenshots] }));
