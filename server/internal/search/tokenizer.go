@@ -34,7 +34,7 @@ func tokenize(text string) []string {
 	if strings.ContainsAny(text, "#@") {
 		text = tagPattern.ReplaceAllStringFunc(text, splitTag)
 	}
-	text = strings.Map(foldRune, norm.NFKD.String(text))
+	text = strings.Map(foldRune, norm.NFKD.String(strings.ToValidUTF8(text, " ")))
 	var words []string
 	for word := range strings.FieldsFuncSeq(text, isSeparator) {
 		// "covid19" is also written "covid-19". "co2" and "g20" stay whole.
