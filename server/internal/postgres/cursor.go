@@ -7,7 +7,7 @@ import (
 	"lakmus/server/internal/store"
 )
 
-// The first page of a list starts at an infinite time, so that every page runs the same statement.
+// The first page of a list of reports starts at an infinite time, so that every page runs the same statement.
 // A condition such as "$1 IS NULL OR ..." would keep a prepared statement from seeking in its index.
 const (
 	ascending  = pgtype.NegativeInfinity

@@ -20,10 +20,10 @@ func scanCard(row pgx.CollectableRow) (model.VerdictCard, error) {
 	return card, err
 }
 
-// buildVerdictCondition returns a WHERE clause, and args with the clause's arguments appended.
-// Each combination of filters is a statement of its own, so that each is planned with its own index.
-func buildVerdictCondition(filter store.VerdictFilter, args ...any) (string, []any) {
-	condition := `WHERE is_listed`
+// buildVerdictCondition returns a WHERE clause and its arguments. Each combination of filters is a
+// statement of its own, so that each is planned with its own index.
+func buildVerdictCondition(filter store.VerdictFilter) (condition string, args []any) {
+	condition = `WHERE is_listed`
 	if filter.CategoryID != "" {
 		args = append(args, filter.CategoryID)
 		condition += fmt.Sprintf(` AND category_id = $%d`, len(args))
@@ -35,26 +35,28 @@ func buildVerdictCondition(filter store.VerdictFilter, args ...any) (string, []a
 	if filter.IsOwnOnly {
 		condition += ` AND publisher_name IS NULL`
 	}
+	if filter.After != nil {
+		args = append(args, filter.After.Time, filter.After.ID)
+		condition += fmt.Sprintf(` AND (published_at, id) < ($%d, $%d)`, len(args)-1, len(args))
+	}
 	return condition, args
 }
 
 func (r reader) ListVerdictCards(ctx context.Context, filter store.VerdictFilter) ([]model.VerdictCard, error) {
-	// Planning takes as long as running, so the plan is reused where it can be. A category is planned
-	// per call, since the best plan for a common one reads the whole table for a rare one.
-	mode := pgx.QueryExecModeCacheStatement
+	condition, args := buildVerdictCondition(filter)
+	// The best plan for a common category would read the whole table for a rare one, and offsets are
+	// too many to keep a plan for each.
 	if filter.CategoryID != "" || filter.Offset > 0 {
-		mode = planPerCall
+		args = append([]any{planPerCall}, args...)
 	}
-	startTime, startID := getPageStart(filter.After, descending)
-	condition, args := buildVerdictCondition(filter, startTime, startID)
-	// PostgreSQL would not reuse a plan whose limit is a parameter.
-	sql := fmt.Sprintf(`%s %s AND (published_at, id) < ($1, $2) ORDER BY published_at DESC, id DESC LIMIT %d OFFSET %d`,
-		selectCards, condition, filter.Limit, filter.Offset)
-	cards, err := queryRows(ctx, r.db, scanCard, sql, append([]any{mode}, args...)...)
+	// Planning takes longer than running, and PostgreSQL would not reuse a plan whose limit is a parameter.
+	page := fmt.Sprintf(` ORDER BY published_at DESC, id DESC LIMIT %d OFFSET %d`, filter.Limit, filter.Offset)
+	cards, err := queryRows(ctx, r.db, scanCard, selectCards+condition+page, args...)
 	return cards, wrapError("list verdict cards", err)
 }
 
 func (r reader) CountVerdicts(ctx context.Context, filter store.VerdictFilter) (int, error) {
+	filter.After = nil
 	condition, args := buildVerdictCondition(filter)
 	count, err := queryRow(ctx, r.db, pgx.RowTo[int], `SELECT count(*) FROM verdicts `+condition, args...)
 	return count, wrapError("count verdicts", err)
