@@ -11,8 +11,9 @@ export async function waitUntilSettled(page) {
 }
 
 /**
- * Imitates the phone's text size setting, which scales text but not icons or spacing. Returns a
- * function that restores the page.
+ * Imitates the phone's text size setting, which scales text but not icons or spacing. The web
+ * drops `maxFontSizeMultiplier`, so text that a phone caps is scaled too. Returns a function that
+ * restores the page.
  */
 export async function scaleText(page, scale) {
   const scaledElements = await page.evaluateHandle((scale) => {
