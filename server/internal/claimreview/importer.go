@@ -10,6 +10,8 @@ import (
 	"slices"
 	"time"
 
+	"golang.org/x/sync/errgroup"
+
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store"
 )
@@ -93,7 +95,16 @@ func NewImporter(ctx context.Context, database store.Store, options Options) (*I
 // ImportFile imports the records of source. After a ReadError the records before it are stored and
 // the Importer remains usable; any other error comes from the store or from ctx.
 func (i *Importer) ImportFile(ctx context.Context, source io.Reader, observer Observer) error {
+	// One batch is saved while the next is read.
+	saver, ctx := errgroup.WithContext(ctx)
+	saver.SetLimit(1)
 	var batch []model.Verdict
+	flushBatch := func() {
+		verdicts := batch
+		batch = nil
+		saver.Go(func() error { return i.saveBatch(ctx, verdicts) })
+	}
+
 	recordCount := 0
 	err := readRecords(source, func(found record) error {
 		recordCount++
@@ -104,18 +115,13 @@ func (i *Importer) ImportFile(ctx context.Context, source io.Reader, observer Ob
 			observer.ReportSkip(Skip{Line: found.line, RecordNumber: recordCount, Cause: err})
 		}
 		if len(batch) == batchSize {
-			if err := i.saveBatch(ctx, batch); err != nil {
-				return err
-			}
-			batch = nil
+			flushBatch()
 		}
 		observer.ReportProgress(recordCount)
 		return ctx.Err()
 	})
-	if _, isReadError := errors.AsType[*ReadError](err); err != nil && !isReadError {
-		return err
-	}
-	return cmp.Or(i.saveBatch(ctx, batch), err)
+	flushBatch()
+	return cmp.Or(saver.Wait(), err)
 }
 
 // GetSummary returns the counts so far.

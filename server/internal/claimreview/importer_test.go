@@ -123,6 +123,15 @@ func TestImportStopsWhenItsContextEnds(t *testing.T) {
 	assertEqual(t, 1, importer.GetSummary().SkippedCount)
 }
 
+func TestImportReturnsTheErrorOfTheStore(t *testing.T) {
+	database := postgrestest.NewStore(t)
+	importer := newImporter(t, database, testOptions)
+	database.Close()
+	err := importer.ImportFile(t.Context(), strings.NewReader(strings.Join(formatReviews(3*batchSize), "\n")), &recordingObserver{})
+	assertEqual(t, true, strings.HasPrefix(fmt.Sprint(err), "save 1000 verdicts: "))
+	assertEqual(t, Summary{}, importer.GetSummary())
+}
+
 func TestNewImporterRefusesAnUnknownCategory(t *testing.T) {
 	_, err := NewImporter(t.Context(), postgrestest.NewStore(t), Options{CategoryID: "sport"})
 	assertEqual(t, `unknown category "sport", expected one of [health politics economy science climate security society other]`, fmt.Sprint(err))
