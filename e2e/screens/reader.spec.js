@@ -134,7 +134,7 @@ scene("verdict-unavailable", async ({ page, server, t, capture }) => {
 });
 
 scene("search", async ({ page, context, language, t, capture }) => {
-  const query = language === "pl" ? "antybiotyk na grype" : "antibiotics flu";
+  const query = language === "pl" ? "witamina c na przeziebienie" : "antibiotics flu";
   await page.goto("/");
   await expect(getFirstCard(page)).toBeVisible();
   await page.getByRole("tab", { name: t("common.tabs.search") }).click();

@@ -1,5 +1,6 @@
 import { useMemo } from "react";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LAYOUT } from "@/lib/theme/tokens";
 
@@ -7,7 +8,7 @@ import { useBottomInset } from "./use-bottom-inset";
 
 /** Returns a scroll view's `contentContainerStyle`: page margins, readable width, bottom inset. */
 export function useListContentStyle() {
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const { padding } = useBottomInset();
   const sideSpace = Math.max(0, (width - left - right - LAYOUT.maxContentWidth) / 2);
