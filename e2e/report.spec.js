@@ -219,6 +219,23 @@ test("a swipe deletes a draft after a confirmation", async ({ page, form }) => {
   await expect(page.getByText("No drafts. Use Save draft to finish a report later.")).toBeVisible();
 });
 
+test("a swiped draft that is kept opens on the next tap, and not before", async ({
+  page,
+  form,
+}) => {
+  const row = page.getByRole("button", { name: VALID_FIELDS.question });
+  await page.goto("/report");
+  await form.fillFields({ question: VALID_FIELDS.question });
+  await form.pressButton("report.form.saveDraft");
+
+  await form.swipeLeft(row);
+  await form.pressButton("report.drafts.keep");
+  await expect(page).toHaveURL("/drafts");
+  await row.click();
+
+  await expect(form.getField("question")).toHaveValue(VALID_FIELDS.question);
+});
+
 test("a shared link with a verdict shows Already checked", async ({ page, api, createStaff }) => {
   const report = await api.submitReport();
   const verdict = await api.publishVerdict(await createStaff(), { reportId: report.id });

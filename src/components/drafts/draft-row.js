@@ -48,6 +48,11 @@ export const DraftRow = memo(function DraftRow({ draft, ageLabel, onOpen, onDele
     onDelete(draft, () => swipeableRef.current?.close());
   }
 
+  function handleTouchStart() {
+    isSwipingRef.current = false;
+    return false;
+  }
+
   // The release that ends a swipe can also arrive as a press.
   function handlePress() {
     if (!isSwipingRef.current) {
@@ -58,20 +63,18 @@ export const DraftRow = memo(function DraftRow({ draft, ageLabel, onOpen, onDele
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
-      testID={`draft-${draft.id}`}
       containerStyle={ROW_STYLE}
       overshootRight={false}
       renderRightActions={() => <SwipeBackground />}
       onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       onSwipeableWillOpen={requestDeletion}
     >
-      <View className="rounded-card bg-surface">
+      <View className="rounded-card bg-surface" onStartShouldSetResponderCapture={handleTouchStart}>
         <Pressable
           role="button"
           accessibilityActions={[{ name: "delete", label: t("report.drafts.deleteConfirm") }]}
           onAccessibilityAction={requestDeletion}
           className="min-h-[72px] flex-row items-center gap-3 px-4 py-3 active:opacity-60"
-          onPressIn={() => (isSwipingRef.current = false)}
           onPress={handlePress}
           onLongPress={requestDeletion}
         >

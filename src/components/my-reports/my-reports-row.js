@@ -23,11 +23,10 @@ export function MyReportsRow() {
   const verdictCount = useSelector(selectUnseenVerdictCount);
   useReportStatusRefresh();
 
-  const newsLabel =
-    verdictCount > 0
-      ? t("report.myReports.newVerdicts", { count: verdictCount })
-      : t("report.myReports.updates", { count: updateCount });
-
+  const newsCount = verdictCount > 0 ? verdictCount : updateCount;
+  const newsLabel = t(`report.myReports.${verdictCount > 0 ? "newVerdicts" : "updates"}`, {
+    count: newsCount,
+  });
   const sentLabel =
     sentCount > 0
       ? t("report.myReports.sentCount", { count: sentCount })
@@ -41,7 +40,7 @@ export function MyReportsRow() {
       title={t("report.myReports.title")}
       subtitle={hasNews && isCompact ? newsLabel : sentLabel}
       trailing={
-        hasNews ? <Badge tone="link" label={isCompact ? String(updateCount) : newsLabel} /> : null
+        hasNews ? <Badge tone="link" label={isCompact ? String(newsCount) : newsLabel} /> : null
       }
       onPress={() => router.push("/my-reports")}
     />
