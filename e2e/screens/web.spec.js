@@ -5,7 +5,7 @@ import { scene } from "./support";
 
 scene(
   "web",
-  { sizes: ["phone", "desktop"] },
+  { sizes: ["phone", "desktop"], hasSampleData: false },
   async ({ page, capture, api, server, createStaff }) => {
     test.slow();
     const archivePath = test.info().outputPath("archive.jsonl");

@@ -50,7 +50,7 @@ func buildVerdict(review node, options Options) (model.Verdict, error) {
 	}
 
 	checkedURL := findCheckedURL(review, reviewURL)
-	sourceTitle := cmp.Or(locale.TruncateText(reviewTitle, model.MaxSourceTitleLength), extractSiteName(reviewURL))
+	sourceTitle := cmp.Or(locale.TruncateText(reviewTitle, model.MaxSourceTitleLength), locale.ExtractDisplayHost(reviewURL))
 	verdict := model.Verdict{
 		ID:      uuid.New(),
 		State:   model.StatePublished,
@@ -147,7 +147,7 @@ func findCheckedURL(review node, reviewURL string) string {
 // findPublisher returns the publisher, else an author that is no person, else the review's site.
 func findPublisher(review node, reviewURL string) *model.Publisher {
 	scheme, _, _ := strings.Cut(reviewURL, "://")
-	publisher := &model.Publisher{Name: extractSiteName(reviewURL), URL: scheme + "://" + model.ExtractHost(reviewURL)}
+	publisher := &model.Publisher{Name: locale.ExtractDisplayHost(reviewURL), URL: scheme + "://" + model.ExtractHost(reviewURL)}
 	for _, candidate := range slices.Concat(review.listNodes("publisher", "name"), review.listNodes("author", "name")) {
 		name, code := model.CleanText(candidate.getText("name"), 1, maxPublisherNameLength)
 		if code != "" || candidate.hasType("Person") {
@@ -160,10 +160,6 @@ func findPublisher(review node, reviewURL string) *model.Publisher {
 		break
 	}
 	return publisher
-}
-
-func extractSiteName(link string) string {
-	return strings.TrimPrefix(model.ExtractHost(link), "www.")
 }
 
 func getFirstNode(nodes []node) node {

@@ -59,3 +59,8 @@ func FormatDate(language model.Locale, instant time.Time) string {
 func BuildVerdictURL(publicURL string, verdictID uuid.UUID) string {
 	return strings.TrimSuffix(publicURL, "/") + "/verdict/" + verdictID.String()
 }
+
+// ExtractDisplayHost returns the host of link without "www.".
+func ExtractDisplayHost(link string) string {
+	return strings.TrimPrefix(model.ExtractHost(link), "www.")
+}

@@ -52,7 +52,7 @@ func buildTemplateFunctions(language model.Locale) template.FuncMap {
 		"formatTimestamp":     formatTimestamp,
 		"buildAssetPath":      buildAssetPath,
 		"countCharacters":     utf8.RuneCountInString,
-		"extractHost":         extractDisplayHost,
+		"extractHost":         locale.ExtractDisplayHost,
 		"splitParagraphs":     splitParagraphs,
 		"truncateText":        locale.TruncateText,
 	}

@@ -3,8 +3,6 @@ package web
 import (
 	"strings"
 	"time"
-
-	"lakmus/server/internal/model"
 )
 
 // splitParagraphs splits text at every run of line breaks, as the app does.
@@ -16,10 +14,6 @@ func splitParagraphs(text string) []string {
 		}
 	}
 	return paragraphs
-}
-
-func extractDisplayHost(link string) string {
-	return strings.TrimPrefix(model.ExtractHost(link), "www.")
 }
 
 func formatTimestamp(instant time.Time) string {

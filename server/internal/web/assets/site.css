@@ -127,6 +127,7 @@ main.container {
 }
 .language-switch {
   display: flex;
+  flex-wrap: wrap;
   border-radius: 2rem;
   background: var(--link-background);
 }

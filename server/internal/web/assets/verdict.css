@@ -58,6 +58,7 @@
 }
 .rating h2 {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 0.4em;
   margin-bottom: 0.4rem;
@@ -167,6 +168,10 @@
 }
 
 @media (max-width: 22.5rem) {
+  .rating h2 {
+    font-size: 1.25rem;
+  }
+
   .rating-scale {
     grid-template-columns: 2fr 3fr 3fr 2fr;
   }
