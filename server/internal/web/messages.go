@@ -25,10 +25,10 @@ var messages = map[string]locale.Text{
 	"site.territory": {English: "en_GB", Polish: "pl_PL"},
 
 	"invitation.question": {English: "Seen something doubtful?", Polish: "Coś budzi wątpliwości?"},
-	"invitation.action":   {English: "Share it to Lakmus and we will check it.", Polish: "Udostępnij to Lakmusowi, a my sprawdzimy."},
+	"invitation.action":   {English: "Share it to Lakmus and we will check it.", Polish: "Wyślij to do Lakmusa, a my sprawdzimy."},
 	"invitation.detail": {
 		English: "Send a link and a question from the app, with no account. The verdict comes by e\u2011mail.",
-		Polish:  "Wyślij z aplikacji link i pytanie, bez zakładania konta. Werdykt dostaniesz e\u2011mailem.",
+		Polish:  "Podaj w aplikacji link i pytanie, bez zakładania konta. Werdykt dostaniesz e\u2011mailem.",
 	},
 
 	"home.heading":       {English: "Latest verdicts", Polish: "Najnowsze werdykty"},
@@ -50,7 +50,7 @@ var messages = map[string]locale.Text{
 	"verdict.askedByMany":        {English: "Asked by %d", Polish: "Pytało %d osób"},
 	"verdict.retractedOn":        {English: "This verdict was withdrawn on %s.", Polish: "Ten werdykt wycofano %s."},
 	"verdict.checkedBy":          {English: "Checked by %s", Polish: "Weryfikacja: %s"},
-	"verdict.publisherNote":      {English: "This is their verdict, not the Lakmus team's.", Polish: "To werdykt tej redakcji, a nie zespołu Lakmusa."},
+	"verdict.publisherNote":      {English: "Their verdict, not the Lakmus team's", Polish: "Werdykt tej redakcji, nie zespołu Lakmusa"},
 	"verdict.openInApp":          {English: "Open in app", Polish: "Otwórz w aplikacji"},
 	"verdict.question":           {English: "The question", Polish: "Pytanie"},
 	"verdict.checkedPublication": {English: "Checked publication", Polish: "Sprawdzana publikacja"},
