@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles, and checks their size and that they hold no development code.
+// Exports the iOS and Android bundles, and checks their size, their styles and their sources.
 import fs from "node:fs";
 import path from "node:path";
 
@@ -13,7 +13,7 @@ const readJson = (filePath) => JSON.parse(fs.readFileSync(filePath, "utf8"));
 
 function checkBundle(platform, bundlePath) {
   const { size } = fs.statSync(bundlePath);
-  const { sources } = readJson(`${bundlePath}.map`);
+  const { sources, sourcesContent } = readJson(`${bundlePath}.map`);
   const format = path.extname(bundlePath) === ".hbc" ? "Hermes bytecode" : "JavaScript";
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of ${format}, ${sources.length} modules`);
 
@@ -26,6 +26,11 @@ function checkBundle(platform, bundlePath) {
     exitWithError(
       `The ${platform} bundle holds development code: ${developmentSources.join(", ")}`,
     );
+  }
+  // NativeWind empties this module whenever another Metro process starts in the same work tree.
+  const stylesIndex = sources.findIndex((source) => source.endsWith(`/.cache/${platform}.js`));
+  if (!sourcesContent[stylesIndex]) {
+    exitWithError(`The ${platform} bundle has no styles. Export it with no other Metro starting.`);
   }
   if (size >= MAX_BUNDLE_BYTES) {
     exitWithError(`The ${platform} bundle has ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}.`);

@@ -22,6 +22,8 @@ export async function scaleText(page, scale) {
       [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
     const entries = [...document.body.querySelectorAll("*")]
       .filter(hasText)
+      // Tab labels and decorative text set allowFontScaling={false}.
+      .filter((element) => !element.closest("[role=tablist], [aria-hidden=true]"))
       .map((element) => {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontFamily, fontSize, lineHeight, cssText: element.style.cssText };
