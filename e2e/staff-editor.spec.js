@@ -1,5 +1,5 @@
-import { expect, test } from "./support";
-import { createStaffScreens, VERDICT_FIELDS } from "./support/staff-screens";
+import { expect } from "./support";
+import { test, VERDICT_FIELDS } from "./support/staff-screens";
 
 const { claimTitle } = VERDICT_FIELDS;
 
@@ -8,14 +8,13 @@ async function getDraft(api, staff, report) {
 }
 
 test("text typed offline survives a restart and reaches the server", async ({
+  staff,
   page,
-  t,
   api,
   server,
   createStaff,
   signIn,
 }) => {
-  const staff = createStaffScreens(page, t);
   const expert = await createStaff();
   const report = await api.submitReport();
   await signIn(expert);
@@ -32,14 +31,13 @@ test("text typed offline survives a restart and reaches the server", async ({
 });
 
 test("a revoked session returns to the same text after signing in", async ({
+  staff,
   page,
-  t,
   api,
   server,
   createStaff,
   signIn,
 }) => {
-  const staff = createStaffScreens(page, t);
   const expert = await createStaff();
   const report = await api.submitReport();
   const newPassword = `${expert.password}-2`;
@@ -59,13 +57,12 @@ test("a revoked session returns to the same text after signing in", async ({
 });
 
 test("the author's text replaces an editor's newer draft only by choice", async ({
+  staff,
   page,
-  t,
   api,
   createStaff,
   signIn,
 }) => {
-  const staff = createStaffScreens(page, t);
   const editor = await createStaff({ role: "editor" });
   const report = await api.submitReport();
   await signIn(await createStaff());
@@ -86,8 +83,7 @@ test("the author's text replaces an editor's newer draft only by choice", async 
   await expect.poll(() => getDraft(api, editor, report)).toMatchObject({ claimTitle });
 });
 
-test("a cleared question and link stay private", async ({ page, t, api, createStaff, signIn }) => {
-  const staff = createStaffScreens(page, t);
+test("a cleared question and link stay private", async ({ staff, api, createStaff, signIn }) => {
   const report = await api.submitReport();
   await signIn(await createStaff());
   await staff.pressRow(report.refCode);
@@ -104,13 +100,12 @@ test("a cleared question and link stay private", async ({ page, t, api, createSt
 });
 
 test("a correction is public with its note, and the first version is kept", async ({
-  page,
+  staff,
   t,
   api,
   createStaff,
   signIn,
 }) => {
-  const staff = createStaffScreens(page, t);
   const author = await createStaff();
   const verdict = await api.publishVerdict(author);
   const note = "We added the number of strikes.";
@@ -132,8 +127,7 @@ test("a correction is public with its note, and the first version is kept", asyn
   expect((await api.send("GET", `/verdicts/${verdict.id}`)).corrections).toMatchObject([{ note }]);
 });
 
-test("a retracted verdict leaves the list", async ({ page, t, api, createStaff, signIn }) => {
-  const staff = createStaffScreens(page, t);
+test("a retracted verdict leaves the list", async ({ staff, api, createStaff, signIn }) => {
   const verdict = await api.publishVerdict(await createStaff());
   await signIn(await createStaff({ role: "editor" }));
   await staff.openMenuItem("staff.published.title");

@@ -1,5 +1,5 @@
-import { expect, test } from "./support";
-import { createStaffScreens, VERDICT_FIELDS } from "./support/staff-screens";
+import { expect } from "./support";
+import { test, VERDICT_FIELDS } from "./support/staff-screens";
 
 const PUBLICATION_URL = "https://news.example/lightning";
 const OTHER_QUESTION = "Do rubber soles protect against lightning?";
@@ -10,9 +10,15 @@ async function getStatuses(api, reports) {
   return reports.map((report) => items.find(({ id }) => id === report.id).status);
 }
 
-test("a new report appears in the open queue", async ({ page, t, api, createStaff, signIn }) => {
+test("a new report appears in the open queue", async ({
+  staff,
+  page,
+  api,
+  createStaff,
+  signIn,
+}) => {
   await signIn(await createStaff());
-  await expect(createStaffScreens(page, t).getText("staff.connection.live")).toBeVisible();
+  await expect(staff.getText("staff.connection.live")).toBeVisible();
 
   const report = await api.submitReport();
 
@@ -21,8 +27,8 @@ test("a new report appears in the open queue", async ({ page, t, api, createStaf
 });
 
 test("one verdict answers a group of 520 reports, except the one that was unticked", async ({
+  staff,
   page,
-  t,
   api,
   inbox,
   database,
@@ -30,7 +36,6 @@ test("one verdict answers a group of 520 reports, except the one that was untick
   signIn,
 }) => {
   test.slow();
-  const staff = createStaffScreens(page, t);
   const email = "reader@mail.example";
   const first = await api.submitReport({ url: PUBLICATION_URL, email });
   const other = await api.submitReport({ url: PUBLICATION_URL, question: OTHER_QUESTION });
@@ -56,14 +61,13 @@ test("one verdict answers a group of 520 reports, except the one that was untick
 });
 
 test("acceptance check 10: a rejection needs a reason, which the mail carries", async ({
+  staff,
   page,
-  t,
   api,
   inbox,
   createStaff,
   signIn,
 }) => {
-  const staff = createStaffScreens(page, t);
   const report = await api.submitReport();
   await signIn(await createStaff());
   await staff.pressRow(report.refCode);
@@ -81,14 +85,13 @@ test("acceptance check 10: a rejection needs a reason, which the mail carries", 
 });
 
 test("a report is linked to a verdict found in the picker", async ({
+  staff,
   page,
-  t,
   api,
   inbox,
   createStaff,
   signIn,
 }) => {
-  const staff = createStaffScreens(page, t);
   const expert = await createStaff();
   const verdict = await api.publishVerdict(expert, { claimTitle: "Goldfish forget in seconds" });
   await api.publishVerdict(expert);
@@ -107,13 +110,11 @@ test("a report is linked to a verdict found in the picker", async ({
 });
 
 test("an open report shows that a colleague has taken it", async ({
-  page,
-  t,
+  staff,
   api,
   createStaff,
   signIn,
 }) => {
-  const staff = createStaffScreens(page, t);
   const colleague = await createStaff({ role: "opinion_leader" });
   const report = await api.submitReport();
   await signIn(await createStaff());

@@ -1,10 +1,16 @@
 import { randomUUID } from "node:crypto";
 
-import { expect, test } from "./support";
-import { createStaffScreens } from "./support/staff-screens";
+import { expect } from "./support";
+import { test } from "./support/staff-screens";
 
-test("a member whom an editor adds can sign in", async ({ page, t, api, createStaff, signIn }) => {
-  const staff = createStaffScreens(page, t);
+test("a member whom an editor adds can sign in", async ({
+  staff,
+  page,
+  t,
+  api,
+  createStaff,
+  signIn,
+}) => {
   const credentials = { email: "new-member@team.example", password: randomUUID() };
   await signIn(await createStaff({ role: "editor" }));
   await staff.openMenuItem("staff.team.title");
@@ -21,14 +27,7 @@ test("a member whom an editor adds can sign in", async ({ page, t, api, createSt
   expect(user).toMatchObject({ displayName: "New member", role: "opinion_leader" });
 });
 
-test("deactivation ends the member's open session", async ({
-  page,
-  t,
-  api,
-  createStaff,
-  signIn,
-}) => {
-  const staff = createStaffScreens(page, t);
+test("deactivation ends the member's open session", async ({ staff, api, createStaff, signIn }) => {
   const expert = await createStaff();
   const editor = await createStaff({ role: "editor" });
   await signIn(expert);
@@ -42,8 +41,7 @@ test("deactivation ends the member's open session", async ({
   await expect(staff.getText("staff.signIn.expiredTitle")).toBeVisible();
 });
 
-test("the last editor cannot step down", async ({ page, t, createStaff, signIn }) => {
-  const staff = createStaffScreens(page, t);
+test("the last editor cannot step down", async ({ staff, page, t, createStaff, signIn }) => {
   const editor = await createStaff({ role: "editor" });
   await signIn(editor);
   await page.goto(`/staff/team/${editor.id}`);
@@ -54,8 +52,13 @@ test("the last editor cannot step down", async ({ page, t, createStaff, signIn }
   await expect(staff.getText("common.errors.last_editor")).toBeVisible();
 });
 
-test("a changed password works at the next sign-in", async ({ page, t, createStaff, signIn }) => {
-  const staff = createStaffScreens(page, t);
+test("a changed password works at the next sign-in", async ({
+  staff,
+  page,
+  t,
+  createStaff,
+  signIn,
+}) => {
   const expert = await createStaff();
   const password = randomUUID();
   await signIn(expert);

@@ -10,8 +10,8 @@ const QUESTIONS = [
   "The same page says that rubber soles protect you. Is that true?",
 ];
 const MARKS = [
-  { x: 0.04, y: 0.11, w: 0.9, h: 0.09 },
-  { x: 0.1, y: 0.36, w: 0.7, h: 0.14 },
+  { x: 0.02, y: 0.23, w: 0.9, h: 0.075 },
+  { x: 0.04, y: 0.35, w: 0.5, h: 0.15 },
 ];
 const SCIENCE = /Science|Nauka/;
 
@@ -104,40 +104,56 @@ scene(
   },
 );
 
-scene("staff-review", { sizes: SIZES }, async ({ page, t, capture, api, createStaff, signIn }) => {
-  const staff = createStaffScreens(page, t);
-  await submitGroup(api);
-  await signIn(await createStaff());
-  await staff.pressRow(QUESTIONS[0]);
-  await expect(staff.getText("staff.duplicates.allSelected", { count: 3 })).toBeVisible();
-  await capture();
+scene(
+  "staff-review",
+  { sizes: SIZES },
+  async ({ page, t, capture, server, api, createStaff, signIn }) => {
+    const staff = createStaffScreens(page, t);
+    const expert = await createStaff();
+    await api.publishVerdict(expert);
+    const [, second] = await submitGroup(api);
+    await signIn(expert);
+    await staff.pressRow(QUESTIONS[0]);
+    await expect(staff.getText("staff.duplicates.allSelected", { count: 3 })).toBeVisible();
+    await capture();
 
-  await staff.pressButton("staff.screenshots.label", { number: 1, total: 2, count: 2 });
-  await expect(staff.getText("staff.screenshots.zoomHint")).toBeVisible();
-  await capture("screenshots");
-  await staff.pressButton("common.close");
+    await staff.pressButton("staff.screenshots.label", { number: 1, total: 2, count: 2 });
+    await expect(staff.getText("staff.screenshots.zoomHint")).toBeVisible();
+    await capture("screenshots");
+    await staff.pressButton("common.close");
 
-  await staff.pressRow(t("staff.duplicates.count", { count: 3 }));
-  await page.getByRole("checkbox", { name: QUESTIONS[3] }).click();
-  await capture("duplicates");
-  await staff.pressButton("common.done");
+    await staff.pressRow(t("staff.duplicates.count", { count: 3 }));
+    await page.getByRole("checkbox", { name: QUESTIONS[3] }).click();
+    await capture("duplicates");
+    await staff.pressButton("common.done");
 
-  await staff.pressButton("staff.reject.action");
-  await staff.pressDialogButton("staff.reject.confirm", { count: 3 });
-  await expect(staff.getText("staff.fieldErrors.reason.required")).toBeVisible();
-  await capture("reject");
-  await staff.pressDialogButton("common.cancel");
+    await staff.pressButton("staff.reject.action");
+    await staff.pressDialogButton("staff.reject.confirm", { count: 3 });
+    await expect(staff.getText("staff.fieldErrors.reason.required")).toBeVisible();
+    await capture("reject");
+    await staff.pressDialogButton("common.cancel");
 
-  await staff.getButton("staff.link.openPicker").scrollIntoViewIfNeeded();
-  await capture("similar");
-  await staff.pressButton("staff.link.openPicker");
-  await page.getByRole("searchbox").fill("lightning");
-  await expect(page.getByRole("button", { name: /lightning/i }).first()).toBeVisible();
-  await capture("picker");
-  await staff.pressRow(/lightning/i);
-  await expect(staff.getText("staff.link.confirmTitle")).toBeVisible();
-  await capture("link");
-});
+    await staff.getButton("staff.link.openPicker").scrollIntoViewIfNeeded();
+    await capture("similar");
+    await staff.pressButton("staff.link.openPicker");
+    await page.getByRole("searchbox").fill("lightning");
+    await expect(page.getByRole("button", { name: /lightning/i }).first()).toBeVisible();
+    await capture("picker");
+    await staff.pressRow(/lightning/i);
+    await expect(staff.getText("staff.link.confirmTitle")).toBeVisible();
+    await capture("link");
+
+    // A skipped report depends on a race with a colleague, so the response is altered instead.
+    await page.route(`${server.url}/staff/reports/*/link`, async (route) => {
+      const response = await route.fetch();
+      const json = { ...(await response.json()), reportCount: 2, skippedReportIds: [second.id] };
+      await route.fulfill({ response, json });
+    });
+    await staff.pressDialogButton("staff.link.confirm", { count: 3 });
+    await expect(staff.getText("staff.result.skippedTitle", { count: 1 })).toBeVisible();
+    await capture("linked");
+  },
+);
 
 scene("staff-notices", async ({ page, t, capture, api, createStaff, signIn }) => {
   const staff = createStaffScreens(page, t);
@@ -233,9 +249,14 @@ scene("staff-verdict", async ({ page, t, capture, api, createStaff, signIn }) =>
   await capture("correction");
 
   await staff.pressButton("staff.publish.action");
+  await capture("confirmation");
   await staff.pressDialogButton("staff.correction.confirm");
   await expect(staff.getText("staff.published.currentVersion", { number: 2 })).toBeVisible();
   await capture();
+
+  await staff.pressRow(t("staff.published.firstVersion"));
+  await capture("earlier-version");
+  await staff.pressDialogButton("common.close");
 
   await staff.pressButton("staff.retraction.action");
   await staff.getField("reason").fill("The source that we relied on was withdrawn.");
@@ -272,4 +293,43 @@ scene("staff-team", { sizes: SIZES }, async ({ page, t, capture, createStaff, si
   await staff.getField("newPassword").fill("short");
   await staff.pressButton("staff.password.submit");
   await capture("own-password");
+  await staff.pressButton("common.back");
+  await expect(staff.getText("staff.discard.title")).toBeVisible();
+  await capture("discard");
 });
+
+scene(
+  "staff-long-text",
+  { sizes: ["small", "large-text"], hasSampleData: false },
+  async ({ page, t, capture, api, createStaff, signIn }) => {
+    const staff = createStaffScreens(page, t);
+    const displayName = "Test expert with a very long display name ".repeat(3).slice(0, 100);
+    const colleague = await createStaff({ displayName });
+    const question = QUESTIONS.join(" ").repeat(2).slice(0, 300);
+    const url = `https://${"subdomain.".repeat(6)}example/${"path/".repeat(100)}story`;
+    const screenshots = [{ path: screenshotPaths[0], marks: MARKS }];
+    const report = await api.submitReport({ url, question, screenshots });
+    await api.submitReport({ url, question });
+    await signIn(await createStaff({ role: "editor" }));
+    await expect(page.getByText(question)).toBeVisible();
+    await capture("queue");
+
+    await api.send("POST", `/staff/reports/${report.id}/assign`, { staff: colleague, data: {} });
+    await page.goto(`/staff/report/${report.id}`);
+    await expect(staff.getButton("staff.assignment.release")).toBeEnabled();
+    await capture("review");
+    await staff.pressButton("staff.assignment.release");
+    await capture("release");
+    await staff.pressDialogButton("common.cancel");
+    await capture("assignment");
+
+    await staff.pressRow(t("staff.duplicates.count", { count: 1 }));
+    await capture("duplicates");
+    await page.goto(`/staff/report/${report.id}/verdict`);
+    await staff.getField("claimTitle").fill(question);
+    await capture("editor");
+    await page.goto("/staff/team");
+    await expect(page.getByText(displayName)).toBeVisible();
+    await capture("team");
+  },
+);

@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, test as baseTest } from "./index";
 
 export const VERDICT_FIELDS = {
   claimTitle: "Lightning never strikes the same place twice",
@@ -65,3 +65,8 @@ export function createStaffScreens(page, t) {
     publishVerdict,
   };
 }
+
+/** Adds the fixture `staff`, the helpers of createStaffScreens. */
+export const test = baseTest.extend({
+  staff: ({ page, t }, use) => use(createStaffScreens(page, t)),
+});

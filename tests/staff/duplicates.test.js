@@ -6,6 +6,7 @@ import { advanceTime } from "@tests/support/render-app";
 import {
   buildActionResult,
   buildDuplicates,
+  buildPage,
   buildReport,
   COLLEAGUE,
   createReportApi,
@@ -74,6 +75,21 @@ it("remembers an unticked duplicate after a restart", async () => {
   await press("Assign to me");
 
   expect(getAssignedIds(app.api)).toEqual([second.id]);
+});
+
+it("acts on an unticked duplicate without the group that it left", async () => {
+  const [unticked, other] = buildDuplicates(2);
+  const { api, report } = await renderGroup([unticked, other]);
+  await press(/2 more reports/);
+  await press(new RegExp(unticked.question), "checkbox");
+  api
+    .on(`GET /staff/reports/${unticked.id}`, { ...unticked, duplicateCount: 2 })
+    .on(`GET /staff/reports/${unticked.id}/duplicates`, buildPage([report, other]));
+
+  await press(`Open report ${unticked.refCode}`);
+  await press("Assign to me");
+
+  expect(getAssignedIds(api)).toEqual([]);
 });
 
 it("covers only what is ticked after Untick all", async () => {

@@ -71,13 +71,13 @@ describe("the report", () => {
     expect(screen.getByRole("button", { name: "Next screenshot" })).toBeDisabled();
   });
 
-  it("opens the reported link", async () => {
+  it("opens the reported link without its tracking parameters", async () => {
     const report = buildReport();
     const { services } = await renderReview(report);
 
     await press(/wellness.example/, "link");
 
-    expect(services.linking.openUrl).toHaveBeenCalledWith(report.url);
+    expect(services.linking.openUrl).toHaveBeenCalledWith(report.publicUrl);
   });
 
   it("says when the report does not exist", async () => {

@@ -90,6 +90,14 @@ describe("sign-in", () => {
     expect(await screen.findByRole("heading", { name: "Queue" })).toBeOnTheScreen();
   });
 
+  it("goes back to Settings", async () => {
+    const app = await renderSignIn();
+
+    await press("Back");
+
+    expect(app.getPathname()).toBe("/settings");
+  });
+
   it("continues to the report that a link named", async () => {
     const report = buildReport();
     const url = `/staff/report/${report.id}`;

@@ -10,17 +10,26 @@ import { staffSignedOut } from "@/lib/store/staff-session-slice";
  * @property {boolean} isSelectedByDefault Also applies to duplicates that arrive later.
  * @property {string[]} exceptionIds Duplicates whose state is the opposite of the default.
  */
-const DEFAULT_SELECTION = { isSelectedByDefault: true, exceptionIds: [] };
+const FULL_SELECTION = { isSelectedByDefault: true, exceptionIds: [] };
+const EMPTY_SELECTION = { isSelectedByDefault: false, exceptionIds: [] };
 
 const initialState = { selectionsByReportId: {} };
+
+/** A report that was unticked in a group is about another claim, so it starts without that group. */
+function getSelection({ selectionsByReportId }, reportId) {
+  const isUntickedElsewhere = Object.values(selectionsByReportId).some(
+    ({ isSelectedByDefault, exceptionIds }) =>
+      isSelectedByDefault && exceptionIds.includes(reportId),
+  );
+  return selectionsByReportId[reportId] ?? (isUntickedElsewhere ? EMPTY_SELECTION : FULL_SELECTION);
+}
 
 const duplicateSelectionsSlice = createSlice({
   name: "duplicateSelections",
   initialState,
   reducers: {
     duplicateToggled(state, { payload: { reportId, duplicateId } }) {
-      const { isSelectedByDefault, exceptionIds } =
-        state.selectionsByReportId[reportId] ?? DEFAULT_SELECTION;
+      const { isSelectedByDefault, exceptionIds } = getSelection(state, reportId);
       state.selectionsByReportId[reportId] = {
         isSelectedByDefault,
         exceptionIds: exceptionIds.includes(duplicateId)
@@ -44,4 +53,4 @@ export const { allDuplicatesToggled, duplicateSelectionDiscarded, duplicateToggl
 
 /** @returns {DuplicateSelection} */
 export const selectDuplicateSelection = (state, reportId) =>
-  state.duplicateSelections.selectionsByReportId[reportId] ?? DEFAULT_SELECTION;
+  getSelection(state.duplicateSelections, reportId);

@@ -140,6 +140,9 @@ export function VerdictFields({ edit, validation, scrollRef, isCorrection, creat
         minHeight: undefined,
         returnKeyType: "done",
       })}
+      {isCorrection ? (
+        <SectionLabel className="-mb-1 mt-2">{t("staff.correction.noteSection")}</SectionLabel>
+      ) : null}
       {isCorrection
         ? renderTextField("correctionNote", {
             placeholder: t("staff.correction.notePlaceholder"),

@@ -51,12 +51,9 @@ export const QueueCard = memo(function QueueCard({ row, timeLabel }) {
         <Text variant="cardTitle" numberOfLines={4}>
           {row.question}
         </Text>
-        <View className="flex-row">
-          <Text variant="meta" numberOfLines={1} ellipsizeMode="head" className="shrink">
-            {row.urlHost.replace(/^www\./, "")}
-          </Text>
-          <Text variant="meta">{` · ${row.refCode}`}</Text>
-        </View>
+        <Text variant="meta" numberOfLines={2}>
+          {`${row.urlHost.replace(/^www\./, "")} · ${row.refCode}`}
+        </Text>
         {row.assignee ? <Assignee assignee={row.assignee} /> : null}
       </View>
       {row.thumbnail ? (

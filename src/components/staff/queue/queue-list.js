@@ -55,7 +55,7 @@ export function QueueList({ status, queue }) {
       refreshControl={<RefreshControl {...refreshProps} />}
       // The list would otherwise insert a more urgent row above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...contentStyle, paddingTop: 2 }}
+      contentContainerStyle={{ ...contentStyle, paddingTop: 2, flexGrow: 1 }}
     />
   );
 }

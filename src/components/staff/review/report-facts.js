@@ -14,10 +14,13 @@ import { getDisplayUrl } from "@/lib/url";
 
 function DuplicatesRow({ report, duplicates }) {
   const { t } = useTranslation();
+  const user = useSelector(selectStaffUser);
   const selectedCount = duplicates.selectedIds.length;
 
   function getSubtitle() {
+    if (!canActOnReport(report, user)) return undefined;
     if (!duplicates.isReady) return duplicates.error ? undefined : t("common.loading");
+    if (selectedCount === 0) return t("staff.duplicates.noneSelected");
     if (selectedCount === report.duplicateCount) {
       return t("staff.duplicates.allSelected", { count: selectedCount });
     }
@@ -102,12 +105,12 @@ export function ReportFacts({ report, duplicates, ...assignmentProps }) {
       <ListSection>
         <ListRow
           icon="link"
-          title={getDisplayUrl(report.url)}
+          title={getDisplayUrl(report.publicUrl)}
           titleLines={2}
           // `urlHost` is in punycode, which gives away a look-alike of a known host.
           subtitle={report.urlHost.includes("xn--") ? report.urlHost : undefined}
           accessory="external"
-          onPress={() => openUrl(report.url)}
+          onPress={() => openUrl(report.publicUrl)}
         />
         {isOpen && report.duplicateCount > 0 ? (
           <DuplicatesRow report={report} duplicates={duplicates} />

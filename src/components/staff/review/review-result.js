@@ -6,9 +6,11 @@ import {
   AppBar,
   BottomActionBar,
   Button,
+  Card,
   Icon,
   Screen,
   ScrollContent,
+  SectionLabel,
   Text,
 } from "@/components/ui";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -25,7 +27,7 @@ export function ReviewResult({ report, outcome }) {
   return (
     <Screen>
       <AppBar title={report.refCode} leading="close" onLeadingPress={returnToQueue} />
-      <ScrollContent className="justify-center">
+      <ScrollContent tabIndex={0} className="justify-center">
         <View className="items-center gap-2 pb-4">
           <View className="mb-3 h-[88px] w-[88px] items-center justify-center rounded-full bg-primary">
             <Icon name="check" size={40} color="primary-foreground" />
@@ -37,6 +39,10 @@ export function ReviewResult({ report, outcome }) {
             {t(`staff.result.${outcome.action}.message`, { count: outcome.reportCount })}
           </Text>
         </View>
+        <Card className="gap-1.5">
+          <SectionLabel>{t("staff.link.question")}</SectionLabel>
+          <Text variant="strong">{report.question}</Text>
+        </Card>
         <SkippedReportsNotice outcome={outcome} />
       </ScrollContent>
       <BottomActionBar>

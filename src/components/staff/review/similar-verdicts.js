@@ -11,9 +11,13 @@ import { getReportPath } from "@/lib/staff/routes";
 
 import { LinkDialog } from "./link-dialog";
 
-function MatchRow({ match: { verdict, matchType }, linkButton }) {
+function MatchRow({ match: { verdict, matchType, isStrongMatch }, linkButton }) {
   const { t } = useTranslation();
-  const details = [matchType === "url" && t("staff.link.samePublication"), verdict.publisherName];
+  const details = [
+    matchType === "url" && t("staff.link.samePublication"),
+    !isStrongMatch && t("staff.link.weakMatch"),
+    verdict.publisherName,
+  ];
 
   return (
     <View className="flex-row items-center">

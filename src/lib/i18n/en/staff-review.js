@@ -47,8 +47,7 @@ export const staffReview = {
     inReviewByColleague:
       "The same publication is already in review: {{names}}. Agree who answers before you start.",
     inReviewByUser: "You already have other reports of this publication in review.",
-    hasVerdict:
-      "This publication already has a verdict. If it answers the question, link it below.",
+    hasVerdict: "This publication already has a verdict. See Similar verdicts below.",
     rejected: "Reason for rejection",
     verified: "A published verdict answers this report.",
     unsavedText: "Your unsent verdict text for this report is still on this phone.",
@@ -72,6 +71,7 @@ export const staffReview = {
     allSelected_other: "One verdict can answer them all",
     someSelected_one: "{{count}} ticked to get the same answer",
     someSelected_other: "{{count}} ticked to get the same answer",
+    noneSelected: "Your answer goes to this report only",
     tally: "{{number}} of {{total}} ticked",
     thisReport: "The report you are checking",
     instruction: "Ticked reports get the same answer. Untick any that ask about a different claim.",
@@ -98,6 +98,7 @@ export const staffReview = {
     similarVerdicts: "Similar verdicts",
     noSimilarVerdicts: "No published verdict looks similar",
     samePublication: "Same publication",
+    weakMatch: "Only some words match",
     openPicker: "Find a verdict to link",
     question: "The question",
     answer: "The answer",

@@ -5,7 +5,7 @@ export const staffVerdicts = {
     claimTitlePlaceholder: "The claim as it is spread, in one sentence",
     categoryPlaceholder: "Choose a topic",
     bodyPlaceholder: "What did you find, and how? Start a new line for each paragraph.",
-    publicSection: "From the report",
+    publicSection: "From the sender",
     publicSectionHint:
       "Readers will see both. Edit or clear them if they hold personal data or a private link.",
     preview: "Preview as a reader",
@@ -72,7 +72,8 @@ export const staffVerdicts = {
     action: "Correct",
     title: "Correct verdict",
     notes: "Correction notes",
-    notePlaceholder: "What changed, and why?",
+    noteSection: "What changed",
+    notePlaceholder: "What did you correct, and why?",
     noteHint: "Readers see it with today's date.",
     confirmTitle: "Publish this correction?",
     confirmMessage:

@@ -51,7 +51,7 @@ export const staffReview = {
     inReviewByColleague:
       "Ta sama publikacja jest już w weryfikacji: {{names}}. Zanim zaczniesz, ustalcie, kto odpowiada.",
     inReviewByUser: "Sprawdzasz już inne zgłoszenia tej publikacji.",
-    hasVerdict: "Ta publikacja ma już werdykt. Jeśli odpowiada on na pytanie, połącz go poniżej.",
+    hasVerdict: "Ta publikacja ma już werdykt. Znajdziesz go niżej, w podobnych werdyktach.",
     rejected: "Powód odrzucenia",
     verified: "Na to zgłoszenie odpowiada opublikowany werdykt.",
     unsavedText: "Twój niewysłany tekst werdyktu do tego zgłoszenia nadal jest w telefonie.",
@@ -83,6 +83,7 @@ export const staffReview = {
     someSelected_few: "{{count}} zaznaczone dostaną tę samą odpowiedź",
     someSelected_many: "{{count}} zaznaczonych dostanie tę samą odpowiedź",
     someSelected_other: "{{count}} zaznaczonego dostanie tę samą odpowiedź",
+    noneSelected: "Odpowiesz tylko na to zgłoszenie",
     tally: "Wybrano {{number}} z {{total}}",
     thisReport: "Sprawdzane zgłoszenie",
     instruction:
@@ -116,6 +117,7 @@ export const staffReview = {
     similarVerdicts: "Podobne werdykty",
     noSimilarVerdicts: "Nie ma podobnych werdyktów",
     samePublication: "Ta sama publikacja",
+    weakMatch: "Pasują tylko niektóre słowa",
     openPicker: "Znajdź werdykt do połączenia",
     question: "Pytanie",
     answer: "Odpowiedź",

@@ -79,7 +79,8 @@ export const staffVerdicts = {
     action: "Popraw",
     title: "Popraw werdykt",
     notes: "Noty o korektach",
-    notePlaceholder: "Co się zmieniło i dlaczego?",
+    noteSection: "Co się zmieniło",
+    notePlaceholder: "Co poprawiono i dlaczego?",
     noteHint: "Czytelnicy zobaczą ją z dzisiejszą datą.",
     confirmTitle: "Opublikować korektę?",
     confirmMessage:
