@@ -29,7 +29,7 @@ export const SentReportCard = memo(function SentReportCard({ report, isNew }) {
       className="gap-2"
       onPress={verdictId ? () => router.push(`/verdict/${verdictId}`) : undefined}
     >
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <ReportStatusBadge status={status} />
         {isNew ? <NewsMarker /> : null}
       </View>

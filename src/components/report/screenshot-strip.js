@@ -1,6 +1,6 @@
 import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { AddTile, PendingTile, ScreenshotTile } from "@/components/report/screenshot-tiles";
@@ -12,9 +12,13 @@ import { selectIsSending, selectPendingImageCount } from "@/lib/store/report-ses
 import { removeScreenshot } from "@/lib/store/screenshot-thunks";
 import { MAX_SCREENSHOT_COUNT } from "@/lib/validation";
 
+// With less room beside the tiles, the hint moves below them.
+const MIN_HINT_WIDTH = 112;
+
 export const ScreenshotStrip = memo(function ScreenshotStrip() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { fontScale } = useWindowDimensions();
   const { linking } = useServices();
   const screenshots = useSelector(selectScreenshots);
   const pendingImageCount = useSelector(selectPendingImageCount);
@@ -82,7 +86,11 @@ export const ScreenshotStrip = memo(function ScreenshotStrip() {
             onPress={() => pickScreenshots(freeSlotCount)}
           />
         ) : null}
-        <Text variant="meta" className="grow basis-28 pt-2.5">
+        <Text
+          variant="meta"
+          className="grow pt-2.5"
+          style={{ flexBasis: MIN_HINT_WIDTH * fontScale }}
+        >
           {t(`report.screenshots.${screenshots.length > 0 ? "markHint" : "emptyHint"}`)}
         </Text>
       </View>
