@@ -4,6 +4,6 @@ textarea {
 }
 
 /* Overrides the fixed gray of Tailwind's browser reset. */
-#root ::placeholder {
+#root :placeholder-shown {
   color: var(--color-foreground-muted);
 }

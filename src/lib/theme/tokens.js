@@ -6,7 +6,6 @@ const SHARED_COLORS = {
   destructive: "#B01818",
   mark: "#FFD95A",
   "mark-outline": "#1A1433",
-  scrim: "#000000",
 };
 
 const PALETTES = {

@@ -9,7 +9,6 @@ export const common = {
   linkFailed: "Couldn't open the link",
   loadFailed: "Couldn't load this",
   loading: "Loading",
-  offline: "You're offline",
   optional: "Optional",
   retry: "Retry",
   save: "Save",

@@ -9,7 +9,6 @@ export const common = {
   linkFailed: "Nie udało się otworzyć linku",
   loadFailed: "Nie udało się wczytać",
   loading: "Wczytywanie",
-  offline: "Jesteś offline",
   optional: "Opcjonalnie",
   retry: "Spróbuj ponownie",
   save: "Zapisz",
