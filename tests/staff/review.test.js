@@ -80,6 +80,14 @@ describe("the report", () => {
     expect(services.linking.openUrl).toHaveBeenCalledWith(report.publicUrl);
   });
 
+  it("reveals a look-alike host", async () => {
+    const urlHost = "xn--nws-rdd.example";
+
+    await renderReview(buildReport({ publicUrl: "https://n\u0435ws.example/story", urlHost }));
+
+    expect(screen.getByText(urlHost)).toBeOnTheScreen();
+  });
+
   it("says when the report does not exist", async () => {
     const report = buildReport();
     const api = createReportApi(report).on("GET /staff/reports/:id", problem(404, "not_found"));

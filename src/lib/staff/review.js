@@ -5,6 +5,7 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 export const REPORT_STATUSES = ["received", "in_review", "verified", "rejected"];
 export const STAFF_ROLES = ["expert", "opinion_leader", "editor"];
 
+const MAX_HOST_LENGTH = 32;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -33,6 +34,12 @@ export function canActOnReport(report, user) {
  */
 export function canIncludeDuplicate({ assignee }, report, user) {
   return assignee === null || assignee.id === user.id || assignee.id === report.assignee?.id;
+}
+
+/** A long host loses its start, because its end says who owns it. */
+export function abbreviateHost(urlHost) {
+  const host = urlHost.replace(/^www\./, "");
+  return host.length > MAX_HOST_LENGTH ? `…${host.slice(-MAX_HOST_LENGTH)}` : host;
 }
 
 /** Returns the time from `createdAt` to `now` as `{unit, count}` in its largest whole unit. */

@@ -22,7 +22,7 @@ export function SaveStatus({ edit, isSavePending }) {
 
   const { label, color } = getStatus();
   return (
-    <Text variant="meta" color={color} maxFontSizeMultiplier={1.3} className="max-w-28 text-right">
+    <Text variant="meta" color={color} maxFontSizeMultiplier={1.3} className="max-w-32 text-right">
       {label}
     </Text>
   );

@@ -8,7 +8,7 @@ import { MarkedImage } from "@/components/markup/marked-image";
 import { ReportStatusBadge } from "@/components/report/report-status-badge";
 import { Badge, Card, Icon, Text } from "@/components/ui";
 import { useServices } from "@/hooks/use-services";
-import { toImageProps } from "@/lib/staff/review";
+import { abbreviateHost, toImageProps } from "@/lib/staff/review";
 import { getReportPath } from "@/lib/staff/routes";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
 
@@ -51,9 +51,7 @@ export const QueueCard = memo(function QueueCard({ row, timeLabel }) {
         <Text variant="cardTitle" numberOfLines={4}>
           {row.question}
         </Text>
-        <Text variant="meta" numberOfLines={2}>
-          {`${row.urlHost.replace(/^www\./, "")} · ${row.refCode}`}
-        </Text>
+        <Text variant="meta">{`${abbreviateHost(row.urlHost)} · ${row.refCode}`}</Text>
         {row.assignee ? <Assignee assignee={row.assignee} /> : null}
       </View>
       {row.thumbnail ? (

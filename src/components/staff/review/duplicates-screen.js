@@ -72,7 +72,12 @@ export function DuplicatesScreen({ report }) {
       <AppBar
         title={t("staff.duplicates.title")}
         trailing={
-          isSelecting ? <Text variant="meta">{t("staff.duplicates.tally", position)}</Text> : null
+          isSelecting ? (
+            <Text
+              variant="meta"
+              accessibilityLabel={t("staff.duplicates.tally", position)}
+            >{`${position.number} / ${position.total}`}</Text>
+          ) : null
         }
       />
       <FlashList

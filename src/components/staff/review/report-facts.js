@@ -7,7 +7,7 @@ import { useSelector } from "react-redux";
 import { RequestError } from "@/components/staff/shared/request-error";
 import { Button, ConfirmationDialog, ListRow, ListSection, Spinner } from "@/components/ui";
 import { useOpenUrl } from "@/hooks/use-open-url";
-import { canActOnReport, isReportOpen } from "@/lib/staff/review";
+import { abbreviateHost, canActOnReport, isReportOpen } from "@/lib/staff/review";
 import { getReportPath } from "@/lib/staff/routes";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
 import { getDisplayUrl } from "@/lib/url";
@@ -99,16 +99,18 @@ function AssignmentRow({ report, isDisabled, pendingAction, onChangeAssignment }
 export function ReportFacts({ report, duplicates, ...assignmentProps }) {
   const openUrl = useOpenUrl();
   const isOpen = isReportOpen(report);
+  const displayUrl = getDisplayUrl(report.publicUrl);
+  // It differs from the link's start when it is long, or when punycode gives away a look-alike.
+  const host = abbreviateHost(report.urlHost);
 
   return (
     <>
       <ListSection>
         <ListRow
           icon="link"
-          title={getDisplayUrl(report.publicUrl)}
+          title={displayUrl}
           titleLines={2}
-          // `urlHost` is in punycode, which gives away a look-alike of a known host.
-          subtitle={report.urlHost.includes("xn--") ? report.urlHost : undefined}
+          subtitle={displayUrl.startsWith(host) ? undefined : host}
           accessory="external"
           onPress={() => openUrl(report.publicUrl)}
         />

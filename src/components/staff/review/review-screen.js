@@ -33,9 +33,29 @@ import { ReviewResult } from "./review-result";
 import { ScreenshotGallery } from "./screenshot-gallery";
 import { SimilarVerdicts } from "./similar-verdicts";
 
-function ReportReview({ report, query, outcome }) {
+const MAX_LARGE_QUESTION_LENGTH = 140;
+
+function ReportHeading({ report: { status, createdAt, question } }) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useDateFormat();
+  const time = formatRelativeTime(createdAt).replace(/^./, (letter) => letter.toLowerCase());
+  const variant = question.length > MAX_LARGE_QUESTION_LENGTH ? "cardTitle" : "header";
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <ReportStatusBadge status={status} />
+        <Text variant="meta">{t("staff.review.sent", { time })}</Text>
+      </View>
+      <Text role="heading" variant={variant} selectable>
+        {question}
+      </Text>
+    </View>
+  );
+}
+
+function ReportReview({ report, query, outcome }) {
+  const { t } = useTranslation();
   const user = useSelector(selectStaffUser);
   const duplicates = useDuplicates(report);
   const { performAction, pendingAction } = useReviewAction(report.id, duplicates.selectedIds);
@@ -43,9 +63,6 @@ function ReportReview({ report, query, outcome }) {
   const scrollRef = useRef(null);
   const [actionError, setActionError] = useState(null);
   const [isRejecting, setIsRejecting] = useState(false);
-  const sentTime = formatRelativeTime(report.createdAt).replace(/^./, (letter) =>
-    letter.toLowerCase(),
-  );
   const canAct = canActOnReport(report, user);
   const isDisabled = !duplicates.isReady || pendingAction !== null;
 
@@ -66,16 +83,11 @@ function ReportReview({ report, query, outcome }) {
 
   return (
     <Screen>
-      <AppBar title={report.refCode} trailing={<ReportStatusBadge status={report.status} />} />
+      <AppBar title={report.refCode} />
       <ConnectionBanner hasRefetchFailed={query.isError} />
       <ScrollContent ref={scrollRef} refreshControl={<RefreshControl {...refreshProps} />}>
         <RequestError error={actionError} />
-        <View className="gap-1.5">
-          <Text variant="meta">{t("staff.review.sent", { time: sentTime })}</Text>
-          <Text role="heading" variant="header" selectable>
-            {report.question}
-          </Text>
-        </View>
+        <ReportHeading report={report} />
         <ReviewNotices report={report} outcome={outcome} />
         <ReportFacts
           report={report}
