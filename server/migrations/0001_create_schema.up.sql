@@ -135,7 +135,6 @@ CREATE TABLE verdicts (
 CREATE INDEX verdicts_listed ON verdicts (published_at, id) WHERE is_listed;
 CREATE INDEX verdicts_listed_by_category ON verdicts (category_id, published_at, id) WHERE is_listed;
 CREATE INDEX verdicts_listed_by_url_key ON verdicts (url_key, published_at, id) WHERE is_listed;
-CREATE INDEX verdicts_listed_own ON verdicts (published_at, id) WHERE is_listed AND publisher_name IS NULL;
 
 -- Deferred, because a report and its verdict refer to each other.
 ALTER TABLE reports ADD FOREIGN KEY (verdict_id) REFERENCES verdicts DEFERRABLE INITIALLY DEFERRED;

@@ -48,6 +48,8 @@ type server struct {
 // pathRoots are the first path segments under which an unknown path is a JSON error, not a page.
 var pathRoots = []string{"categories", "verdicts", "uploads", "reports", "media", "staff"}
 
+var routeMethods = []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete}
+
 // NewHandler returns the handler of the API and of the public pages.
 func NewHandler(dependencies Dependencies) http.Handler {
 	s := &server{dependencies}
@@ -63,7 +65,7 @@ func NewHandler(dependencies Dependencies) http.Handler {
 		ResponseErrorHandlerFunc: writeError,
 	})
 	HandlerWithOptions(strictHandler, ChiServerOptions{
-		BaseRouter:       router.With(limitRates, s.authenticate, newBodyReader(), limitHandlerTime, compressResponse, markPublicReads, addETag),
+		BaseRouter:       router.With(limitRates, normalizeQuery, s.authenticate, newBodyReader(), limitHandlerTime, compressResponse, markPublicReads, addETag),
 		ErrorHandlerFunc: writeRequestError,
 	})
 
@@ -77,6 +79,11 @@ func NewHandler(dependencies Dependencies) http.Handler {
 		writeError(w, r, model.Errorf(model.CodeNotFound, "no route has this path"))
 	})
 	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) {
+		for _, method := range routeMethods {
+			if router.Match(chi.NewRouteContext(), method, r.URL.Path) {
+				w.Header().Add("Allow", method)
+			}
+		}
 		writeError(w, r, model.Errorf(model.CodeMethodNotAllowed, "this path does not accept the request's method"))
 	})
 	return router

@@ -7,19 +7,20 @@ import (
 
 	"lakmus/server/internal/postgres"
 	"lakmus/server/internal/postgres/postgrestest"
+	"lakmus/server/internal/testutil"
 )
 
 func TestCreateDatabaseKeepsExistingDatabase(t *testing.T) {
 	t.Parallel()
 	serverURL, name := postgrestest.GetServerURL(), postgrestest.ReserveDatabaseName(t)
 	firstURL, err := postgres.CreateDatabase(t.Context(), serverURL, name)
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	executeSQL(t, firstURL, "CREATE TABLE kept ()")
 
 	secondURL, err := postgres.CreateDatabase(t.Context(), serverURL, name)
 
-	requireNoError(t, err)
-	requireNoError(t, tryExecuteSQL(t, secondURL, "SELECT FROM kept"))
+	testutil.RequireNoError(t, err)
+	testutil.RequireNoError(t, tryExecuteSQL(t, secondURL, "SELECT FROM kept"))
 }
 
 func TestCreateDatabaseRunsConcurrently(t *testing.T) {
@@ -31,17 +32,17 @@ func TestCreateDatabaseRunsConcurrently(t *testing.T) {
 		group.Go(func() error { return getError(postgres.CreateDatabase(t.Context(), postgrestest.GetServerURL(), name)) })
 	}
 
-	requireNoError(t, group.Wait())
+	testutil.RequireNoError(t, group.Wait())
 }
 
 func TestDropDatabaseDropsDatabaseInUse(t *testing.T) {
 	t.Parallel()
 	serverURL, name := postgrestest.GetServerURL(), postgrestest.ReserveDatabaseName(t)
 	databaseURL, err := postgres.CreateDatabase(t.Context(), serverURL, name)
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	postgrestest.OpenStore(t, databaseURL)
 
-	requireNoError(t, postgres.DropDatabase(t.Context(), serverURL, name))
+	testutil.RequireNoError(t, postgres.DropDatabase(t.Context(), serverURL, name))
 
 	assertErrorContains(t, "does not exist", postgres.Migrate(databaseURL))
 }

@@ -9,6 +9,7 @@ import (
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/store"
 	"lakmus/server/internal/store/storetest"
+	"lakmus/server/internal/testutil"
 )
 
 // These tests cover transactions that overlap, which the in-memory store runs one at a time.
@@ -38,7 +39,7 @@ func TestLockDueTicketsSkipsLockedTicket(t *testing.T) {
 
 	storetest.Write(t, db, func(tx store.Transaction) error {
 		actual, err := tx.LockDueTickets(t.Context(), storetest.BaseTime, 10)
-		assertEqual(t, []model.Ticket{expected}, actual)
+		testutil.AssertEqual(t, []model.Ticket{expected}, actual)
 		return err
 	})
 }
@@ -50,7 +51,7 @@ func TestDeleteExpiredTicketsSkipsLockedTicket(t *testing.T) {
 
 	storetest.Write(t, db, func(tx store.Transaction) error {
 		actual, err := tx.DeleteExpiredTickets(t.Context(), storetest.BaseTime)
-		assertEqual(t, 1, actual)
+		testutil.AssertEqual(t, 1, actual)
 		return err
 	})
 }
@@ -69,7 +70,7 @@ func TestLockExpiredUploadsSkipsUploadBeingAttached(t *testing.T) {
 
 	storetest.Write(t, db, func(tx store.Transaction) error {
 		actual, err := tx.LockExpiredUploads(t.Context(), storetest.BaseTime, 10)
-		assertEqual(t, []model.Upload{expected}, actual)
+		testutil.AssertEqual(t, []model.Upload{expected}, actual)
 		return err
 	})
 }
@@ -81,7 +82,7 @@ func TestLockDeviceDoesNotWaitForAnotherDevice(t *testing.T) {
 
 	err := db.RunInTransaction(t.Context(), func(tx store.Transaction) error { return tx.LockDevice(t.Context(), "second") })
 
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 }
 
 func TestLockStaffUserIsShared(t *testing.T) {
@@ -91,7 +92,7 @@ func TestLockStaffUserIsShared(t *testing.T) {
 	lockUser := func(tx store.Transaction) error { return getError(tx.LockStaffUser(t.Context(), user.ID)) }
 	storetest.HoldTransaction(t, db, lockUser)
 
-	requireNoError(t, db.RunInTransaction(t.Context(), lockUser))
+	testutil.RequireNoError(t, db.RunInTransaction(t.Context(), lockUser))
 }
 
 func TestSavingDraftDoesNotWaitForPublication(t *testing.T) {
@@ -102,5 +103,5 @@ func TestSavingDraftDoesNotWaitForPublication(t *testing.T) {
 
 	err := db.RunInTransaction(t.Context(), func(tx store.Transaction) error { return tx.SaveVerdict(t.Context(), draft) })
 
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 }

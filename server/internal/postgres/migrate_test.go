@@ -9,6 +9,7 @@ import (
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/store"
 	"lakmus/server/internal/store/storetest"
+	"lakmus/server/internal/testutil"
 )
 
 func TestMigrateAgainKeepsData(t *testing.T) {
@@ -17,11 +18,11 @@ func TestMigrateAgainKeepsData(t *testing.T) {
 	db, expected := postgrestest.OpenStore(t, databaseURL), storetest.NewReport()
 	storetest.Write(t, db, func(tx store.Transaction) error { return tx.InsertReport(t.Context(), expected, nil) })
 
-	requireNoError(t, postgres.Migrate(databaseURL))
+	testutil.RequireNoError(t, postgres.Migrate(databaseURL))
 
 	actual, err := db.GetReport(t.Context(), expected.ID)
-	requireNoError(t, err)
-	assertEqual(t, expected, actual)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, expected, actual)
 }
 
 func TestMigrateRunsConcurrently(t *testing.T) {
@@ -33,17 +34,17 @@ func TestMigrateRunsConcurrently(t *testing.T) {
 		replicas.Go(func() error { return postgres.Migrate(databaseURL) })
 	}
 
-	requireNoError(t, replicas.Wait())
+	testutil.RequireNoError(t, replicas.Wait())
 	categories, err := postgrestest.OpenStore(t, databaseURL).ListCategories(t.Context())
-	requireNoError(t, err)
-	assertEqual(t, 8, len(categories))
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, 8, len(categories))
 }
 
 func TestMigrateAcceptsPoolOptions(t *testing.T) {
 	t.Parallel()
 	proxy := startProxy(t, postgrestest.NewEmptyDatabaseURL(t))
 
-	requireNoError(t, postgres.Migrate(proxy.databaseURL+"?pool_max_conns=5"))
+	testutil.RequireNoError(t, postgres.Migrate(proxy.databaseURL+"?pool_max_conns=5"))
 }
 
 func TestMigrateRefusesDirtyVersion(t *testing.T) {
@@ -67,7 +68,7 @@ func TestMigrateRefusesEncodingOtherThanUTF8(t *testing.T) {
 	serverURL, name := postgrestest.GetServerURL(), postgrestest.ReserveDatabaseName(t)
 	executeSQL(t, serverURL, "CREATE DATABASE "+name+" ENCODING 'SQL_ASCII' LOCALE 'C' TEMPLATE template0")
 	databaseURL, err := postgres.CreateDatabase(t.Context(), serverURL, name)
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 
 	assertErrorContains(t, "encoding is SQL_ASCII, expected UTF8", postgres.Migrate(databaseURL))
 }

@@ -7,6 +7,8 @@ import (
 	"sync"
 	"testing"
 
+	"lakmus/server/internal/testutil"
+
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
@@ -23,9 +25,9 @@ type proxy struct {
 func startProxy(t *testing.T, databaseURL string) *proxy {
 	t.Helper()
 	config, err := pgconn.ParseConfig(databaseURL)
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	proxyURL := url.URL{Scheme: "postgres", User: url.UserPassword(config.User, config.Password), Host: listener.Addr().String(), Path: config.Database}
 	started := &proxy{databaseURL: proxyURL.String()}
 	t.Cleanup(func() {

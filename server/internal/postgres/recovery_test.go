@@ -8,6 +8,7 @@ import (
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/store"
 	"lakmus/server/internal/store/storetest"
+	"lakmus/server/internal/testutil"
 )
 
 // idleDuration exceeds the second after which pgx pings a pooled connection before using it.
@@ -80,7 +81,7 @@ func TestPoolReplacesTerminatedConnection(t *testing.T) {
 	terminateBackends(t, databaseURL)
 	time.Sleep(idleDuration)
 
-	requireNoError(t, getError(db.ListCategories(t.Context())))
+	testutil.RequireNoError(t, getError(db.ListCategories(t.Context())))
 }
 
 func TestPoolReplacesConnectionThatDiedSilently(t *testing.T) {
@@ -93,7 +94,7 @@ func TestPoolReplacesConnectionThatDiedSilently(t *testing.T) {
 	proxy.silenceConnections()
 	time.Sleep(idleDuration)
 
-	requireNoError(t, getError(db.ListCategories(t.Context())))
+	testutil.RequireNoError(t, getError(db.ListCategories(t.Context())))
 }
 
 func TestPingFailsOnlyDuringOutage(t *testing.T) {
@@ -105,7 +106,7 @@ func TestPingFailsOnlyDuringOutage(t *testing.T) {
 	assertErrorContains(t, "connect to PostgreSQL", db.Ping(t.Context()))
 	proxy.endOutage()
 
-	requireNoError(t, db.Ping(t.Context()))
+	testutil.RequireNoError(t, db.Ping(t.Context()))
 }
 
 func TestTransactionThatLosesItsConnectionStoresNothing(t *testing.T) {

@@ -6,10 +6,10 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/go-cmp/cmp"
 	"github.com/jackc/pgx/v5"
 
 	"lakmus/server/internal/postgres/postgrestest"
+	"lakmus/server/internal/testutil"
 )
 
 //go:embed testdata/seed.sql
@@ -26,20 +26,6 @@ func getError[T any](_ T, err error) error {
 	return err
 }
 
-func assertEqual[T any](t *testing.T, expected, actual T) {
-	t.Helper()
-	if difference := cmp.Diff(expected, actual); difference != "" {
-		t.Errorf("(-expected +actual):\n%s", difference)
-	}
-}
-
-func requireNoError(tb testing.TB, err error) {
-	tb.Helper()
-	if err != nil {
-		tb.Fatal(err)
-	}
-}
-
 func assertErrorContains(t *testing.T, expected string, actual error) {
 	t.Helper()
 	if actual == nil || !strings.Contains(actual.Error(), expected) {
@@ -50,13 +36,13 @@ func assertErrorContains(t *testing.T, expected string, actual error) {
 func tryExecuteSQL(tb testing.TB, databaseURL, sql string) error {
 	tb.Helper()
 	conn, err := pgx.Connect(tb.Context(), databaseURL)
-	requireNoError(tb, err)
-	defer func() { requireNoError(tb, conn.Close(tb.Context())) }()
+	testutil.RequireNoError(tb, err)
+	defer func() { testutil.RequireNoError(tb, conn.Close(tb.Context())) }()
 	_, err = conn.Exec(tb.Context(), sql)
 	return err
 }
 
 func executeSQL(tb testing.TB, databaseURL, sql string) {
 	tb.Helper()
-	requireNoError(tb, tryExecuteSQL(tb, databaseURL, sql))
+	testutil.RequireNoError(tb, tryExecuteSQL(tb, databaseURL, sql))
 }

@@ -32,9 +32,6 @@ func buildVerdictCondition(filter store.VerdictFilter) (condition string, args [
 		args = append(args, filter.URLKey)
 		condition += fmt.Sprintf(` AND url_key = $%d`, len(args))
 	}
-	if filter.IsOwnOnly {
-		condition += ` AND publisher_name IS NULL`
-	}
 	if filter.After != nil {
 		args = append(args, filter.After.Time, filter.After.ID)
 		condition += fmt.Sprintf(` AND (published_at, id) < ($%d, $%d)`, len(args)-1, len(args))

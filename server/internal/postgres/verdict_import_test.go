@@ -10,6 +10,7 @@ import (
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/store"
 	"lakmus/server/internal/store/storetest"
+	"lakmus/server/internal/testutil"
 )
 
 func importNewVerdicts(tb testing.TB, db store.Store, count int) {
@@ -29,9 +30,9 @@ func TestLargeImportUpdatesPlannerStatistics(t *testing.T) {
 	importNewVerdicts(t, postgrestest.OpenStore(t, databaseURL), 1200)
 
 	conn, err := pgx.Connect(t.Context(), databaseURL)
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	defer conn.Close(t.Context())
 	var actual int
-	requireNoError(t, conn.QueryRow(t.Context(), "SELECT reltuples::integer FROM pg_class WHERE relname = 'verdicts'").Scan(&actual))
-	assertEqual(t, 1200, actual)
+	testutil.RequireNoError(t, conn.QueryRow(t.Context(), "SELECT reltuples::integer FROM pg_class WHERE relname = 'verdicts'").Scan(&actual))
+	testutil.AssertEqual(t, 1200, actual)
 }
