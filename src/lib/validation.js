@@ -18,9 +18,12 @@ const URL_REGEXP = new RegExp(
 );
 const EMAIL_REGEXP = new RegExp(`^${ATOM_PATTERN}(?:\\.${ATOM_PATTERN})*@${HOST_PATTERN}$`, "u");
 
-// The server also counts U+0085 as white space, which String.trim does not.
+// Anything but white space and the invisible marks that surround text copied from Contacts or a chat.
+const VISIBLE_PATTERN = "[^\\s\\u0085\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2060\\u2066-\\u2069]";
+const TRIMMED_TEXT_REGEXP = new RegExp(`${VISIBLE_PATTERN}(?:[^]*${VISIBLE_PATTERN})?`);
+
 function trimText(text) {
-  return text.replaceAll("\u0085", " ").trim();
+  return TRIMMED_TEXT_REGEXP.exec(text)?.[0] ?? "";
 }
 
 /** Counts Unicode code points after trimming, as the server does. */

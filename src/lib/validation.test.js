@@ -17,3 +17,13 @@ describe("the validation table that the server also passes", () => {
     },
   );
 });
+
+describe("text copied with invisible marks around it", () => {
+  it("is a valid address", () => {
+    expect(validateReportField("email", "\u202areader@mail.example\u202c")).toBeNull();
+  });
+
+  it("gives the link without them", () => {
+    expect(normalizeUrl("\u2066news.example/a\u200b ")).toBe("https://news.example/a");
+  });
+});
