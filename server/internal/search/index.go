@@ -55,17 +55,49 @@ func (x *Index) Apply(changes []model.VerdictChange) {
 // maxChangesPerLock bounds how long a query waits during a large import.
 const maxChangesPerLock = 100
 
+// fieldUpdate adds the words of one document to a field, or removes them.
+type fieldUpdate struct {
+	slot      slot
+	words     []string
+	isRemoval bool
+}
+
 func (x *Index) applyBatch(changes []model.VerdictChange) {
 	x.mutex.Lock()
 	defer x.mutex.Unlock()
+	var updates []fieldUpdate
 	for _, change := range changes {
 		if change.Revision <= x.revision {
 			continue
 		}
 		x.revision = change.Revision
-		x.removeDocument(change.ID)
+		if target, exists := x.slotByID[change.ID]; exists {
+			updates = append(updates, x.removeDocument(target))
+		}
 		if !change.IsRetracted {
-			x.addDocument(change)
+			updates = append(updates, x.addDocument(change))
+		}
+	}
+
+	// The fields share no state, and filling them is most of the server's start time.
+	var workers sync.WaitGroup
+	workers.Go(func() { applyUpdates(x.grams, updates, extractGrams) })
+	workers.Go(func() { applyUpdates(x.stems, updates, extractStems) })
+	workers.Go(func() { applyUpdates(x.words, updates, slices.Clone[[]string]) })
+	workers.Wait()
+}
+
+type fieldWriter[Term comparable] interface {
+	add(target slot, terms []Term)
+	remove(target slot, terms []Term)
+}
+
+func applyUpdates[Term comparable](writer fieldWriter[Term], updates []fieldUpdate, extract func([]string) []Term) {
+	for _, update := range updates {
+		if update.isRemoval {
+			writer.remove(update.slot, extract(update.words))
+		} else {
+			writer.add(update.slot, extract(update.words))
 		}
 	}
 }
@@ -76,7 +108,7 @@ func (x *Index) getRevision() int64 {
 	return x.revision
 }
 
-func (x *Index) addDocument(change model.VerdictChange) {
+func (x *Index) addDocument(change model.VerdictChange) fieldUpdate {
 	words := tokenize(change.ClaimTitle + "\n" + change.ReviewTitle)
 	target := x.allocateSlot()
 	x.slotByID[change.ID] = target
@@ -86,23 +118,15 @@ func (x *Index) addDocument(change model.VerdictChange) {
 		categoryID: change.CategoryID,
 		text:       strings.Join(words, " "),
 	}
-	x.stems.add(target, extractStems(words))
-	x.grams.add(target, extractGrams(words))
-	x.words.add(target, words)
+	return fieldUpdate{slot: target, words: words}
 }
 
-func (x *Index) removeDocument(id uuid.UUID) {
-	target, exists := x.slotByID[id]
-	if !exists {
-		return
-	}
-	words := strings.Fields(x.documents[target].text)
-	x.stems.remove(target, extractStems(words))
-	x.grams.remove(target, extractGrams(words))
-	x.words.remove(target, words)
-	delete(x.slotByID, id)
+func (x *Index) removeDocument(target slot) fieldUpdate {
+	removed := x.documents[target]
+	delete(x.slotByID, removed.id)
 	x.documents[target] = document{}
 	x.freeSlots = append(x.freeSlots, target)
+	return fieldUpdate{slot: target, words: strings.Fields(removed.text), isRemoval: true}
 }
 
 func (x *Index) allocateSlot() slot {
