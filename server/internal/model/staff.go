@@ -102,6 +102,8 @@ func CheckPassword(password string) FieldCode {
 	switch {
 	case password == "":
 		return FieldRequired
+	case hasInvalidCharacters(password):
+		return FieldInvalidCharacters
 	case utf8.RuneCountInString(password) < MinPasswordLength:
 		return FieldTooShort
 	case len(password) > MaxPasswordBytes:

@@ -3,6 +3,7 @@ package model
 import (
 	"fmt"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -28,15 +29,24 @@ var (
 	urlRegexp   = regexp.MustCompile(`^(?:((?i:https?))://)?(` + hostPattern + `)\.?(:\d{1,5})?([/?#][^\p{Z}\p{Cc}]*)?$`)
 	emailRegexp = regexp.MustCompile(`^(` + atomPattern + `(?:\.` + atomPattern + `)*)@(` + hostPattern + `)$`)
 
+	asciiHostRegexp = regexp.MustCompile(`^[a-z0-9._-]+$`)
 	// Unlike idna.Lookup, this profile accepts hosts in real use such as "a_b.example" and "r3---sn.example".
 	hostProfile = idna.New(idna.MapForLookup(), idna.StrictDomainName(false), idna.CheckHyphens(false))
 )
 
-// TrimText removes surrounding white space, including a byte order mark.
+// zeroWidthSpaces are the zero-width space, the word joiner and the byte order mark.
+const zeroWidthSpaces = "\u200B\u2060\uFEFF"
+
+// TrimText removes surrounding white space, and the invisible characters that come with copied text.
 func TrimText(text string) string {
 	return strings.TrimFunc(text, func(character rune) bool {
-		return unicode.IsSpace(character) || character == '\uFEFF'
+		return unicode.In(character, unicode.White_Space, unicode.Bidi_Control) || strings.ContainsRune(zeroWidthSpaces, character)
 	})
+}
+
+// hasInvalidCharacters reports whether text has NUL or invalid UTF-8, which PostgreSQL cannot store.
+func hasInvalidCharacters(text string) bool {
+	return !utf8.ValidString(text) || strings.ContainsRune(text, 0)
 }
 
 // CleanText trims text and checks its length. A minLength of 0 makes it optional.
@@ -44,7 +54,7 @@ func CleanText(text string, minLength, maxLength int) (string, FieldCode) {
 	text = TrimText(text)
 	length := utf8.RuneCountInString(text)
 	switch {
-	case !utf8.ValidString(text) || strings.ContainsRune(text, 0):
+	case hasInvalidCharacters(text):
 		return text, FieldInvalidCharacters
 	case length == 0 && minLength > 0:
 		return text, FieldRequired
@@ -64,7 +74,7 @@ func CleanURL(text string) (string, FieldCode) {
 		return text, code
 	}
 	parts := urlRegexp.FindStringSubmatch(text)
-	if parts == nil || convertHostToASCII(parts[2]) == "" {
+	if parts == nil || ConvertHostToASCII(parts[2]) == "" {
 		return text, FieldInvalidURL
 	}
 	scheme := "https"
@@ -81,7 +91,7 @@ func ExtractHost(link string) string {
 	if parts == nil {
 		return ""
 	}
-	return convertHostToASCII(parts[2])
+	return ConvertHostToASCII(parts[2])
 }
 
 // CleanEmail returns an address with its domain in lowercase punycode, as SMTP needs it.
@@ -94,16 +104,18 @@ func CleanEmail(text string) (string, FieldCode) {
 	if parts == nil {
 		return text, FieldInvalidEmail
 	}
-	domain := convertHostToASCII(parts[2])
+	domain := ConvertHostToASCII(parts[2])
 	if domain == "" {
 		return text, FieldInvalidEmail
 	}
 	return parts[1] + "@" + domain, ""
 }
 
-func convertHostToASCII(host string) string {
+// ConvertHostToASCII returns host in lowercase punycode, or "" if it is invalid, as it is when one of
+// its letters or digits maps to punctuation.
+func ConvertHostToASCII(host string) string {
 	asciiHost, err := hostProfile.ToASCII(host)
-	if err != nil {
+	if err != nil || !asciiHostRegexp.MatchString(asciiHost) {
 		return ""
 	}
 	return asciiHost
@@ -114,9 +126,9 @@ type Validator struct {
 	fields []FieldError
 }
 
-// Add records code for field, unless code is empty.
+// Add records code for field, unless code is empty or field already has an error.
 func (v *Validator) Add(field string, code FieldCode) {
-	if code != "" {
+	if code != "" && !slices.ContainsFunc(v.fields, func(recorded FieldError) bool { return recorded.Field == field }) {
 		v.fields = append(v.fields, FieldError{Field: field, Code: code})
 	}
 }

@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 // validationCase is a row of the table that the app's tests run too.
@@ -115,4 +116,41 @@ func TestSubmissionNamesInvalidField(t *testing.T) {
 			}
 		})
 	}
+}
+
+func TestCleanEmailTrimsInvisibleCharacters(t *testing.T) {
+	actual, _ := model.CleanEmail("\u202areader@mail.example\u202c\u200b")
+
+	testutil.AssertEqual(t, "reader@mail.example", actual)
+}
+
+func TestCleanEmailRefusesDomainThatMapsToPunctuation(t *testing.T) {
+	_, actual := model.CleanEmail("reader@⑴.example")
+
+	testutil.AssertEqual(t, model.FieldInvalidEmail, actual)
+}
+
+func TestCleanTextRefusesInvalidUTF8(t *testing.T) {
+	_, actual := model.CleanText("a\xff", 0, 10)
+
+	testutil.AssertEqual(t, model.FieldInvalidCharacters, actual)
+}
+
+// bcrypt gives a password of NULs the same hash as the empty password.
+func TestCheckPasswordRefusesNUL(t *testing.T) {
+	actual := model.CheckPassword(strings.Repeat("\x00", model.MinPasswordLength))
+
+	testutil.AssertEqual(t, model.FieldInvalidCharacters, actual)
+}
+
+func TestPublicationNamesEachInvalidFieldOnce(t *testing.T) {
+	input := model.VerdictInput{
+		ClaimTitle: "Claim", Value: model.RatingFalse, CategoryID: "health", Body: "Report",
+		Sources: []model.Source{{URL: "https://news.example/\x00"}},
+	}
+	var validator model.Validator
+
+	input.CleanPublication(&validator, model.VerdictContent{}, []model.Category{{ID: "health"}})
+
+	testutil.AssertEqual(t, []model.FieldError{{Field: "sources[0].url", Code: model.FieldInvalidCharacters}}, listFieldErrors(validator.Err()))
 }
