@@ -68,6 +68,15 @@ func TestPublishedVerdictShowsLinkWithoutTracking(t *testing.T) {
 	testutil.AssertEqual(t, articleURL+"?page=2", server.GetVerdict(saved.ID).CheckedURL)
 }
 
+func TestPublishAcceptsRedirectWhoseTargetIsNotUTF8(t *testing.T) {
+	t.Parallel()
+	server, expert := startWithMember(t, model.RoleExpert)
+	publication := apptest.NewPublication()
+	publication.CheckedURL = new("https://l.facebook.com/l.php?u=https://news.example/%B3%F3d%BC")
+
+	testutil.AssertEqual(t, "https://news.example/%B3%F3d%BC", server.GetVerdict(expert.Publish(publication)).CheckedURL)
+}
+
 func TestQuestionAndLinkClearedInDraftStayPrivate(t *testing.T) {
 	t.Parallel()
 	server, assignee, reportID := startWithAssignedReport(t)

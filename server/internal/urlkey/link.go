@@ -3,11 +3,13 @@ package urlkey
 import (
 	"net"
 	"net/url"
+	"regexp"
 	"strings"
 
-	"golang.org/x/net/idna"
 	"golang.org/x/net/publicsuffix"
 	"golang.org/x/text/unicode/norm"
+
+	"lakmus/server/internal/model"
 )
 
 // link is an http(s) URL without its scheme and user information.
@@ -23,16 +25,13 @@ type link struct {
 // variantLabels are leading host labels that select a layout of the same site.
 var variantLabels = newSet("www", "m", "mobile", "amp")
 
-// hostProfile accepts underscores and hyphens in any position, as browsers do.
-var hostProfile = idna.New(idna.MapForLookup(), idna.StrictDomainName(false), idna.CheckHyphens(false))
-
 func parseLink(rawURL string) (link, bool) {
-	parsed, err := url.Parse(strings.TrimSpace(rawURL))
+	parsed, err := url.Parse(escapeStrayPercents(strings.TrimSpace(rawURL)))
 	if err != nil || (parsed.Scheme != "http" && parsed.Scheme != "https") {
 		return link{}, false
 	}
-	hostname, err := hostProfile.ToASCII(strings.TrimSuffix(parsed.Hostname(), "."))
-	if err != nil || hostname == "" {
+	hostname := model.ConvertHostToASCII(strings.TrimSuffix(parsed.Hostname(), "."))
+	if hostname == "" {
 		return link{}, false
 	}
 	host := trimVariantLabels(strings.Replace(hostname, ".m.wikipedia.org", ".wikipedia.org", 1))
@@ -74,8 +73,8 @@ func normalizePath(escapedPath string) string {
 	return path.String()
 }
 
-// parseQuery keeps the pairs that url.ParseQuery discards (those with a semicolon or an invalid
-// escape), because such a pair can be the only difference between two publications.
+// parseQuery keeps the pairs that url.ParseQuery discards (those with a semicolon), because such a
+// pair can be the only difference between two publications.
 func parseQuery(rawQuery string) url.Values {
 	query := url.Values{}
 	for pair := range strings.SplitSeq(rawQuery, "&") {
@@ -91,12 +90,23 @@ func parsePair(pair string) (name, value string) {
 	return unescape(name, url.QueryUnescape), unescape(value, url.QueryUnescape)
 }
 
-// unescape returns text unchanged when it has an invalid escape.
+var percentSequence = regexp.MustCompile(`%(?:[[:xdigit:]]{2})?`)
+
+// escapeStrayPercents encodes each "%" that starts no escape, as in "/50%-off". Browsers accept it,
+// and net/url does not.
+func escapeStrayPercents(text string) string {
+	return percentSequence.ReplaceAllStringFunc(text, func(sequence string) string {
+		if sequence == "%" {
+			return "%25"
+		}
+		return sequence
+	})
+}
+
 func unescape(text string, decode func(string) (string, error)) string {
-	if decoded, err := decode(text); err == nil {
-		return decoded
-	}
-	return text
+	// decode fails only on a stray "%".
+	decoded, _ := decode(escapeStrayPercents(text))
+	return decoded
 }
 
 func newSet(members ...string) map[string]bool {

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+
+	"lakmus/server/internal/model"
 )
 
 // trackingName matches the lowercase parameter names that select no content on any site.
@@ -33,7 +35,7 @@ var (
 // as it was written. A click-tracking redirect is replaced by its target, because its own parameters
 // identify the person who clicked. Text that is not an http(s) URL is only trimmed.
 func RemoveTracking(rawURL string) string {
-	rawURL = unwrapURL(strings.TrimSpace(rawURL), findRedirectTarget)
+	rawURL = unwrapURL(strings.TrimSpace(rawURL), findPublishableTarget)
 	target, ok := parseLink(rawURL)
 	if !ok {
 		return rawURL
@@ -50,6 +52,19 @@ func RemoveTracking(rawURL string) string {
 	// A space that stood before a removed parameter would now be trimmed as surrounding space.
 	trimmed := strings.TrimRightFunc(result, unicode.IsSpace)
 	return trimmed + url.PathEscape(result[len(trimmed):])
+}
+
+// unsafeCharacter also matches each byte of invalid UTF-8.
+var unsafeCharacter = regexp.MustCompile(`[\p{Z}\p{Cc}\x{FFFD}]`)
+
+// findPublishableTarget returns a redirect's target if it is a valid link. The target is decoded
+// from a parameter, so the validation of the wrapper has not covered it.
+func findPublishableTarget(wrapper link) string {
+	target := unsafeCharacter.ReplaceAllStringFunc(findRedirectTarget(wrapper), url.PathEscape)
+	if _, code := model.CleanURL(target); code != "" {
+		return ""
+	}
+	return target
 }
 
 // filterComponent returns delimiter and the pairs of component that are not tracking, or "" when

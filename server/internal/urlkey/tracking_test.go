@@ -3,11 +3,13 @@ package urlkey_test
 import (
 	"testing"
 
+	"lakmus/server/internal/testutil"
 	"lakmus/server/internal/urlkey"
 )
 
 func TestRemoveTrackingRemovesTrackingParameters(t *testing.T) {
 	for rawURL, expected := range map[string]string{
+		"https://news.example/50%-off?fbclid=1":                                   "https://news.example/50%-off",
 		"https://news.example/a?utm_source=x":                                     "https://news.example/a",
 		"http://WWW.News.example/Ł/?z=a+b&FBCLID=1&a=%c5%82#top":                  "http://WWW.News.example/Ł/?z=a+b&a=%c5%82#top",
 		"https://news.example/a#utm_source=rss&utm_medium=feed":                   "https://news.example/a",
@@ -37,4 +39,16 @@ func TestRemoveTrackingLeavesOtherLinksUnchanged(t *testing.T) {
 			t.Errorf("RemoveTracking(%q) = %q, expected it unchanged", expected, actual)
 		}
 	}
+}
+
+func TestRemoveTrackingEscapesRedirectTarget(t *testing.T) {
+	actual := urlkey.RemoveTracking("https://l.facebook.com/l.php?u=https://a.example/%FF+b%23%00")
+
+	testutil.AssertEqual(t, "https://a.example/%FF%20b#%00", actual)
+}
+
+func TestRemoveTrackingKeepsRedirectWhoseTargetDisguisesItsHost(t *testing.T) {
+	const expected = "https://l.facebook.com/l.php?u=https://bank.example@hoax.example/a"
+
+	testutil.AssertEqual(t, expected, urlkey.RemoveTracking(expected))
 }

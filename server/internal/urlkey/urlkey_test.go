@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"testing"
 
+	"lakmus/server/internal/model"
 	"lakmus/server/internal/urlkey"
 )
 
@@ -209,6 +210,11 @@ func FuzzDerive(f *testing.F) {
 		}
 	}
 	f.Fuzz(func(t *testing.T, rawURL string) {
+		if link, code := model.CleanURL(rawURL); code == "" {
+			if _, actual := model.CleanURL(urlkey.RemoveTracking(link)); actual != "" {
+				t.Fatalf("RemoveTracking(%q) is %s, expected a valid link", link, actual)
+			}
+		}
 		expected := urlkey.Derive(rawURL)
 		if expected == "" {
 			return
