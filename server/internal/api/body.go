@@ -3,6 +3,7 @@ package api
 import (
 	"bytes"
 	"context"
+	"encoding/json"
 	"errors"
 	"io"
 	"net/http"
@@ -22,10 +23,7 @@ const (
 	WriteTimeout = time.Minute
 
 	// handlerTimeout lets a stalled dependency become a 503 before the app's own timeout of 15 s.
-	handlerTimeout    = 10 * time.Second
-	maxUploadDuration = 3 * time.Minute
-	// maxConcurrentUploads bounds the memory that upload bodies take.
-	maxConcurrentUploads = 64
+	handlerTimeout = 10 * time.Second
 
 	maxPublicBodyBytes = 256 << 10
 	maxStaffBodyBytes  = 1 << 20
@@ -42,16 +40,15 @@ func newBodyReader() func(http.Handler) http.Handler {
 				next.ServeHTTP(w, r)
 				return
 			}
-			readBody := readJSONBody
+			var body []byte
+			var err error
 			if getRoute(r) == "POST /uploads" {
-				if err := acquireSlot(r.Context(), uploadSlots); err != nil {
-					writeError(w, r, err)
-					return
-				}
-				defer uploadSlots.Release(1)
-				readBody = readUploadBody
+				reader := newUploadReader(w, r, uploadSlots)
+				defer reader.Close()
+				body, err = readLimitedBody(w, r, reader, maxUploadBodyBytes)
+			} else {
+				body, err = readJSONBody(w, r)
 			}
-			body, err := readBody(w, r)
 			if err != nil {
 				writeError(w, r, err)
 				return
@@ -64,31 +61,21 @@ func newBodyReader() func(http.Handler) http.Handler {
 	}
 }
 
-func acquireSlot(ctx context.Context, slots *semaphore.Weighted) error {
-	ctx, cancel := context.WithTimeout(ctx, handlerTimeout)
-	defer cancel()
-	if slots.Acquire(ctx, 1) != nil {
-		return model.Errorf(model.CodeUnavailable, "%d uploads are in progress; try again", maxConcurrentUploads)
-	}
-	return nil
-}
-
 func readJSONBody(w http.ResponseWriter, r *http.Request) ([]byte, error) {
 	var maxBytes int64 = maxPublicBodyBytes
 	if needsToken(r) {
 		maxBytes = maxStaffBodyBytes
 	}
 	body, err := readLimitedBody(w, r, r.Body, maxBytes)
-	// encoding/json would replace invalid bytes silently.
-	if err == nil && !utf8.Valid(body) {
+	switch {
+	case err != nil:
+		return nil, err
+	case !utf8.Valid(body): // encoding/json would replace invalid bytes silently.
 		return nil, model.Errorf(model.CodeMalformedRequest, "the body is not valid UTF-8")
+	case len(body) > 0 && !json.Valid(body): // The generated decoder would ignore text after the first value.
+		return nil, errMalformedBody
 	}
-	return body, err
-}
-
-func readUploadBody(w http.ResponseWriter, r *http.Request) ([]byte, error) {
-	body := progressReader{ReadCloser: r.Body, controller: http.NewResponseController(w), deadline: time.Now().Add(maxUploadDuration)}
-	return readLimitedBody(w, r, body, maxUploadBodyBytes)
+	return body, nil
 }
 
 func readLimitedBody(w http.ResponseWriter, r *http.Request, reader io.ReadCloser, maxBytes int64) ([]byte, error) {
@@ -100,26 +87,10 @@ func readLimitedBody(w http.ResponseWriter, r *http.Request, reader io.ReadClose
 	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return nil, tooLargeError
 	}
-	if err != nil {
+	if err != nil && !model.HasCode(err, model.CodeUnavailable) {
 		return nil, model.Errorf(model.CodeMalformedRequest, "the body did not arrive whole and in time")
 	}
-	return body, nil
-}
-
-// progressReader extends the connection's timeouts before each read, until deadline.
-type progressReader struct {
-	io.ReadCloser
-	controller *http.ResponseController
-	deadline   time.Time
-}
-
-func (p progressReader) Read(buffer []byte) (int, error) {
-	now := time.Now()
-	readDeadline := now.Add(min(ReadTimeout, p.deadline.Sub(now)))
-	if err := errors.Join(p.controller.SetReadDeadline(readDeadline), p.controller.SetWriteDeadline(now.Add(WriteTimeout))); err != nil {
-		return 0, err
-	}
-	return p.ReadCloser.Read(buffer)
+	return body, err
 }
 
 func limitHandlerTime(next http.Handler) http.Handler {
