@@ -990,6 +990,7 @@ components:
         items: { type: array, items: { $ref: "#/components/schemas/Duplicate" } }
         nextCursor: { type: string, nullable: true }
     DuplicateReportIds:
+      x-go-type: model.ReportIDs
       type: array
       description: |
         Other reports that the action applies to. Any that is unknown, closed, assigned to a third
@@ -1010,7 +1011,7 @@ components:
       type: object
       required: [verdictId]
       properties:
-        verdictId: { type: string, format: uuid }
+        verdictId: { type: string, format: uuid, x-go-type: string }
         duplicateReportIds: { $ref: "#/components/schemas/DuplicateReportIds" }
     ActionResult:
       type: object

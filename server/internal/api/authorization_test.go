@@ -37,7 +37,7 @@ func listStaffRoutes(member apptest.Member, verdictID uuid.UUID) []staffRoute {
 		{http.MethodPost, "/staff/reports/{id}/release", nil, false},
 		{http.MethodPost, "/staff/reports/{id}/reject", satireRejection, false},
 		{http.MethodPost, "/staff/reports/{id}/verdict", apptest.NewPublication(), false},
-		{http.MethodPost, "/staff/reports/{id}/link", api.VerdictLink{VerdictID: verdictID}, false},
+		{http.MethodPost, "/staff/reports/{id}/link", api.VerdictLink{VerdictID: verdictID.String()}, false},
 		{http.MethodGet, "/staff/verdicts/{id}", nil, false},
 		{http.MethodPut, "/staff/verdicts/{id}", newCorrection(), true},
 		{http.MethodPost, "/staff/verdicts/{id}/retract", api.RetractionRequest{Reason: "Forged."}, true},

@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"errors"
 	"net/http"
+	"strings"
 
 	"lakmus/server/internal/model"
 )
@@ -72,7 +73,8 @@ func describeRequestError(err error) *model.Error {
 		return newMalformedFieldError(requiredError.ParamName, model.FieldRequired)
 	}
 	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
-		return newMalformedFieldError(typeError.Field, model.FieldInvalidValue)
+		// encoding/json includes the Go name of an embedded struct in the path.
+		return newMalformedFieldError(strings.TrimPrefix(typeError.Field, "VerdictInput."), model.FieldInvalidValue)
 	}
 	return errMalformedBody
 }

@@ -42,16 +42,23 @@ func readStatusLine(t *testing.T, connection net.Conn) string {
 func TestMalformedBodiesAreRefused(t *testing.T) {
 	t.Parallel()
 	server := apptest.Start(t)
-	for _, body := range []string{"", "{", "[]", "not JSON", "{\"question\": \"invalid UTF-8 \xff\"}"} {
+	for _, body := range []string{"", "{", "[]", "not JSON", "{} trailing text", "{\"question\": \"invalid UTF-8 \xff\"}"} {
 		server.Post("/reports", []byte(body)).ExpectProblem(http.StatusBadRequest, model.CodeMalformedRequest)
 	}
 }
 
 func TestWrongTypeNamesField(t *testing.T) {
 	t.Parallel()
-	problem := apptest.Start(t).Post("/reports", []byte(`{"question": 7}`)).ExpectProblem(http.StatusBadRequest, model.CodeMalformedRequest)
+	_, assignee, reportID := startWithAssignedReport(t)
+	for expectedField, body := range map[string]string{
+		"version":            `{"version": 1e99}`,
+		"claimTitle":         `{"claimTitle": 7}`,
+		"duplicateReportIds": `{"duplicateReportIds": ["42"]}`,
+	} {
+		problem := assignee.Act(reportID, "verdict", []byte(body)).ExpectProblem(http.StatusBadRequest, model.CodeMalformedRequest)
 
-	testutil.AssertEqual(t, &[]model.FieldError{{Field: "question", Code: model.FieldInvalidValue}}, problem.Errors)
+		testutil.AssertEqual(t, &[]model.FieldError{{Field: expectedField, Code: model.FieldInvalidValue}}, problem.Errors)
+	}
 }
 
 func TestOversizedBodyIsRefusedBeforeItArrives(t *testing.T) {

@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"lakmus/server/internal/model"
 	"lakmus/server/internal/review"
 )
 
@@ -26,7 +27,11 @@ func (s *server) RejectReport(ctx context.Context, request RejectReportRequestOb
 }
 
 func (s *server) LinkReport(ctx context.Context, request LinkReportRequestObject) (LinkReportResponseObject, error) {
-	result, err := s.Reviews.Link(ctx, getCaller(ctx).ID, toSelection(request.ID, request.Body.DuplicateReportIds), request.Body.VerdictID)
+	verdictID, err := uuid.Parse(request.Body.VerdictID)
+	if err != nil {
+		return nil, model.NewFieldError("verdictId", model.FieldInvalidValue)
+	}
+	result, err := s.Reviews.Link(ctx, getCaller(ctx).ID, toSelection(request.ID, request.Body.DuplicateReportIds), verdictID)
 	return LinkReport200JSONResponse(toActionResult(request.ID, result)), err
 }
 

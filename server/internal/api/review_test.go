@@ -56,7 +56,7 @@ func TestOverlappingSelectionsDoNotDeadlock(t *testing.T) {
 	}
 
 	actual := countStatuses(20, func(index int) apptest.Response {
-		return expert.Act(reportIDs[index], "assign", api.Selection{DuplicateReportIds: &reportIDs})
+		return expert.Act(reportIDs[index], "assign", api.Selection{DuplicateReportIds: new(model.ReportIDs(reportIDs))})
 	})
 
 	testutil.AssertEqual(t, map[int]int{http.StatusOK: 20}, actual)
@@ -118,7 +118,7 @@ func TestActionSkipsIneligibleDuplicates(t *testing.T) {
 	skippedIDs := []uuid.UUID{assignedID, closedID, server.SubmitURL("https://news.example/articles/43"), uuid.New()}
 	reportID, duplicateIDs := server.SubmitURL(articleURL), append([]uuid.UUID{server.SubmitURL(articleURL)}, skippedIDs...)
 
-	response := server.CreateMember(model.RoleEditor).Act(reportID, "assign", api.Selection{DuplicateReportIds: &duplicateIDs})
+	response := server.CreateMember(model.RoleEditor).Act(reportID, "assign", api.Selection{DuplicateReportIds: new(model.ReportIDs(duplicateIDs))})
 
 	expected := api.ActionResult{ID: reportID, Status: model.StatusInReview, ReportCount: 2, SkippedReportIds: skippedIDs}
 	testutil.AssertEqual(t, expected, apptest.Decode[api.ActionResult](response, http.StatusOK))
@@ -127,7 +127,7 @@ func TestActionSkipsIneligibleDuplicates(t *testing.T) {
 func TestActionRefusesMoreThan5000Duplicates(t *testing.T) {
 	t.Parallel()
 	_, assignee, reportID := startWithAssignedReport(t)
-	selection := api.Selection{DuplicateReportIds: new(make([]uuid.UUID, 5001))}
+	selection := api.Selection{DuplicateReportIds: new(make(model.ReportIDs, 5001))}
 
 	assignee.Act(reportID, "assign", selection).ExpectFieldError("duplicateReportIds", model.FieldTooMany)
 }
@@ -137,7 +137,7 @@ func TestLinkMailsExistingVerdict(t *testing.T) {
 	server, assignee, reportID := startWithAssignedReport(t)
 	verdictID := assignee.Publish(apptest.NewPublication())
 
-	assignee.Act(reportID, "link", api.VerdictLink{VerdictID: verdictID}).ExpectStatus(http.StatusOK)
+	assignee.Act(reportID, "link", api.VerdictLink{VerdictID: verdictID.String()}).ExpectStatus(http.StatusOK)
 
 	testutil.AssertContains(t, server.WaitForMail(2)[1].Text, "/verdict/"+verdictID.String())
 }
@@ -147,7 +147,7 @@ func TestLinkRaisesReportCount(t *testing.T) {
 	server, assignee, reportID := startWithAssignedReport(t)
 	verdictID := assignee.Publish(apptest.NewPublication())
 
-	assignee.Act(reportID, "link", api.VerdictLink{VerdictID: verdictID}).ExpectStatus(http.StatusOK)
+	assignee.Act(reportID, "link", api.VerdictLink{VerdictID: verdictID.String()}).ExpectStatus(http.StatusOK)
 
 	testutil.AssertEqual(t, 2, server.GetVerdict(verdictID).ReportCount)
 }
@@ -157,7 +157,7 @@ func TestLinkRefusesDraftVerdict(t *testing.T) {
 	server, assignee, reportID := startWithAssignedReport(t)
 	draft := assignee.SaveVerdict(server.SubmitURL(articleURL), model.VerdictSubmission{})
 
-	assignee.Act(reportID, "link", api.VerdictLink{VerdictID: draft.ID}).ExpectFieldError("verdictId", model.FieldInvalidValue)
+	assignee.Act(reportID, "link", api.VerdictLink{VerdictID: draft.ID.String()}).ExpectFieldError("verdictId", model.FieldInvalidValue)
 }
 
 func TestLinkRefusesRetractedVerdict(t *testing.T) {
@@ -166,7 +166,14 @@ func TestLinkRefusesRetractedVerdict(t *testing.T) {
 	verdictID := editor.Publish(apptest.NewPublication())
 	retractVerdict(editor, verdictID).ExpectStatus(http.StatusOK)
 
-	response := editor.Act(server.SubmitURL(articleURL), "link", api.VerdictLink{VerdictID: verdictID})
+	response := editor.Act(server.SubmitURL(articleURL), "link", api.VerdictLink{VerdictID: verdictID.String()})
 
 	response.ExpectProblem(http.StatusConflict, model.CodeVerdictRetracted)
+}
+
+func TestLinkNamesMalformedVerdictID(t *testing.T) {
+	t.Parallel()
+	_, assignee, reportID := startWithAssignedReport(t)
+
+	assignee.Act(reportID, "link", api.VerdictLink{VerdictID: "42"}).ExpectFieldError("verdictId", model.FieldInvalidValue)
 }

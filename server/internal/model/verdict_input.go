@@ -3,8 +3,6 @@ package model
 import (
 	"cmp"
 	"fmt"
-
-	"github.com/google/uuid"
 )
 
 // Limits of a verdict and of what staff write about one.
@@ -31,9 +29,9 @@ type VerdictInput struct {
 // VerdictSubmission is the input that saves or publishes a report's verdict.
 type VerdictSubmission struct {
 	VerdictInput
-	Publish            bool        `json:"publish"`
-	Version            int         `json:"version"`
-	DuplicateReportIDs []uuid.UUID `json:"duplicateReportIds"`
+	Publish            bool      `json:"publish"`
+	Version            int       `json:"version"`
+	DuplicateReportIDs ReportIDs `json:"duplicateReportIds"`
 }
 
 // VerdictCorrection is the input that changes a published verdict.
