@@ -90,6 +90,32 @@ func TestActionAuthenticatedBeforeDeactivationIsRefused(t *testing.T) {
 	testutil.AssertEqual(t, true, model.HasCode(err, model.CodeUnauthorized))
 }
 
+func TestRequestInProgressCannotUndoChangeToItsCaller(t *testing.T) {
+	t.Parallel()
+	server, editor := startWithMember(t, model.RoleEditor)
+	restoration := model.StaffUserChange{IsActive: new(true), Role: new(model.RoleEditor), Password: new(rand.Text())}
+	cases := []struct {
+		name         string
+		change       model.StaffUserChange
+		expectedCode model.ErrorCode
+	}{
+		{"deactivation", deactivation, model.CodeUnauthorized},
+		{"password reset", model.StaffUserChange{Password: new(rand.Text())}, model.CodeUnauthorized},
+		{"demotion", model.StaffUserChange{Role: new(model.RoleExpert)}, model.CodeForbidden},
+	}
+	for _, testCase := range cases {
+		caller, err := server.App.Staff.Authenticate(t.Context(), server.CreateMember(model.RoleEditor).Token)
+		testutil.RequireNoError(t, err)
+		changeUser(editor, caller.ID, testCase.change).ExpectStatus(http.StatusOK)
+
+		_, err = server.App.Staff.ChangeUser(t.Context(), caller, caller.ID, restoration)
+
+		if !model.HasCode(err, testCase.expectedCode) {
+			t.Errorf("%s: expected the code %s, actual error %v", testCase.name, testCase.expectedCode, err)
+		}
+	}
+}
+
 func TestLastEditorCannotBeRemoved(t *testing.T) {
 	t.Parallel()
 	_, editor := startWithMember(t, model.RoleEditor)

@@ -7,7 +7,6 @@ import (
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
 
 	"lakmus/server/internal/model"
@@ -69,7 +68,7 @@ func (s *Service) ChangePassword(ctx context.Context, caller Caller, currentPass
 	if !isPasswordCorrect(caller.PasswordHash, currentPassword) {
 		return model.NewFieldError("currentPassword", model.FieldIncorrectPassword)
 	}
-	_, err := s.updateUser(ctx, caller.ID, model.StaffUserChange{Password: &newPassword}, caller.SessionID)
+	_, err := s.updateUser(ctx, caller.ID, model.StaffUserChange{Password: &newPassword}, &caller)
 	return err
 }
 
@@ -83,6 +82,6 @@ func (s *Service) ResetPassword(ctx context.Context, email, password string) err
 	if err != nil {
 		return err
 	}
-	_, err = s.updateUser(ctx, user.ID, model.StaffUserChange{Password: &password}, uuid.Nil)
+	_, err = s.updateUser(ctx, user.ID, model.StaffUserChange{Password: &password}, nil)
 	return err
 }

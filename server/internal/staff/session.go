@@ -36,7 +36,6 @@ type Token struct {
 type Caller struct {
 	model.StaffUser
 	SessionID uuid.UUID
-	ExpiresAt time.Time
 }
 
 var (
@@ -101,11 +100,16 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Caller, error
 	if err != nil {
 		return Caller{}, errUnauthorized
 	}
-	user, err := s.Store.GetSessionUser(ctx, sessionID)
+	return readCaller(ctx, s.Store, sessionID)
+}
+
+// readCaller returns the present state of a session's user, unless the session is revoked.
+func readCaller(ctx context.Context, reader store.Reader, sessionID uuid.UUID) (Caller, error) {
+	user, err := reader.GetSessionUser(ctx, sessionID)
 	if model.HasCode(err, model.CodeNotFound) {
 		return Caller{}, errUnauthorized
 	}
-	return Caller{StaffUser: user, SessionID: sessionID, ExpiresAt: claims.ExpiresAt.Time}, err
+	return Caller{StaffUser: user, SessionID: sessionID}, err
 }
 
 // SignOut revokes the caller's token.

@@ -51,11 +51,12 @@ func (s *Service) ChangeUser(ctx context.Context, caller Caller, id uuid.UUID, c
 	if err := caller.CheckEditor(); err != nil {
 		return model.StaffUser{}, err
 	}
-	return s.updateUser(ctx, id, change, caller.SessionID)
+	return s.updateUser(ctx, id, change, &caller)
 }
 
-// updateUser applies change. A new password revokes the user's sessions, but for keptSessionID.
-func (s *Service) updateUser(ctx context.Context, id uuid.UUID, change model.StaffUserChange, keptSessionID uuid.UUID) (model.StaffUser, error) {
+// updateUser applies change. caller is nil for the command line. A new password revokes the user's
+// sessions, but for the caller's.
+func (s *Service) updateUser(ctx context.Context, id uuid.UUID, change model.StaffUserChange, caller *Caller) (model.StaffUser, error) {
 	err := change.Validate()
 	if err != nil {
 		return model.StaffUser{}, err
@@ -72,6 +73,13 @@ func (s *Service) updateUser(ctx context.Context, id uuid.UUID, change model.Sta
 		team, err := tx.LockStaffUsers(ctx)
 		if err != nil {
 			return err
+		}
+		keptSessionID := uuid.Nil
+		if caller != nil {
+			if err := confirmCaller(ctx, tx, *caller); err != nil {
+				return err
+			}
+			keptSessionID = caller.SessionID
 		}
 		if user, err = applyChange(team, id, change); err != nil {
 			return err
@@ -93,6 +101,16 @@ func (s *Service) updateUser(ctx context.Context, id uuid.UUID, change model.Sta
 		return tx.UpdateStaffUser(ctx, user)
 	})
 	return user, err
+}
+
+// confirmCaller refuses a request that was authenticated before its caller's deactivation, password
+// reset or demotion, since it could undo that change.
+func confirmCaller(ctx context.Context, tx store.Transaction, caller Caller) error {
+	current, err := readCaller(ctx, tx, caller.SessionID)
+	if err == nil && caller.Role == model.RoleEditor {
+		return current.CheckEditor()
+	}
+	return err
 }
 
 // applyChange returns the member with the given id after change, unless that leaves no active editor.
