@@ -6,18 +6,20 @@ import (
 	"slices"
 	"time"
 
+	"github.com/go-chi/chi/v5"
 	"github.com/go-chi/chi/v5/middleware"
 	"github.com/go-chi/httprate"
 
 	"lakmus/server/internal/model"
 )
 
-// resolveClientIP trusts X-Forwarded-For only from the listed proxies.
+// resolveClientIP trusts X-Forwarded-For only from the listed proxies. The peer is the client when
+// the header names no other, as in a request from the proxy's own host.
 func resolveClientIP(trustedProxies []netip.Prefix) func(http.Handler) http.Handler {
 	if len(trustedProxies) == 0 {
 		return middleware.ClientIPFromRemoteAddr
 	}
-	return middleware.ClientIPFromXFF(mapItems(trustedProxies, netip.Prefix.String)...)
+	return chi.Chain(middleware.ClientIPFromRemoteAddr, middleware.ClientIPFromXFF(mapItems(trustedProxies, netip.Prefix.String)...)).Handler
 }
 
 // newRateLimiter applies the per-IP limits, which each replica counts by itself. They leave room

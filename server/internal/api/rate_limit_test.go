@@ -78,3 +78,42 @@ func TestClientsBehindTrustedProxyHaveSeparateLimits(t *testing.T) {
 
 	testutil.AssertEqual(t, 2*signInLimit, actual)
 }
+
+func TestExemptPeerInProxyNetworkHasNoPerIPLimit(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t, trustLoopbackProxy)
+
+	actual := countAcceptedRequests("/staff/session", 2*signInLimit, func(int) apptest.Client { return server.Client })
+
+	testutil.AssertEqual(t, 2*signInLimit, actual)
+}
+
+func TestClientBehindExemptProxyIsLimited(t *testing.T) {
+	t.Parallel()
+	client := apptest.Start(t, trustLoopbackProxy).WithHeader("X-Forwarded-For", "192.0.2.1")
+
+	if actual := countAcceptedRequests("/staff/session", 2*signInLimit, func(int) apptest.Client { return client }); actual == 2*signInLimit {
+		t.Errorf("expected a limit of %d, actual %d accepted requests", signInLimit, actual)
+	}
+}
+
+func TestAddressesOfOneIPv6NetworkShareLimit(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t, trustLoopbackProxy)
+
+	actual := countAcceptedRequests("/staff/session", 2*signInLimit, func(index int) apptest.Client {
+		return server.WithHeader("X-Forwarded-For", fmt.Sprintf("2001:db8::%x", index))
+	})
+
+	if actual == 2*signInLimit {
+		t.Errorf("expected one shared limit of %d, actual %d accepted requests", signInLimit, actual)
+	}
+}
+
+func TestSearchesAndSocketsAnnounceTheirPerIPLimit(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t, removeExemptions)
+	for path, expected := range map[string]string{"/verdicts?q=cold": "1200", "/staff/events": "120", "/verdicts": ""} {
+		testutil.AssertEqual(t, expected, server.Get(path).Header.Get("X-RateLimit-Limit"))
+	}
+}
