@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"net/http"
 	"net/http/httptest"
-	"strings"
 	"testing"
 	"time"
 
@@ -21,8 +20,7 @@ func TestLogLineCarriesResponseRequestID(t *testing.T) {
 
 	requestID := server.Get("/readyz").ExpectStatus(http.StatusOK).Header.Get("X-Request-Id")
 
-	expectedLine := fmt.Sprintf(`"request_id":%q,"route":"GET /readyz","status":200`, requestID)
-	testutil.WaitUntil(t, "the log has "+expectedLine, func() bool { return strings.Contains(server.ReadLogs(), expectedLine) })
+	waitUntilLogged(t, server, fmt.Sprintf(`"request_id":%q,"route":"GET /readyz","status":200`, requestID))
 }
 
 func scrapeMetrics(t *testing.T, server *apptest.Server) string {

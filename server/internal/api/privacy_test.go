@@ -2,7 +2,6 @@ package api_test
 
 import (
 	"net/http"
-	"strings"
 	"testing"
 	"time"
 
@@ -44,7 +43,7 @@ func TestLogsHoldNoAddressIPOrSearchText(t *testing.T) {
 	server.ListVerdicts("q=secretquery")
 	server.Post("/verdicts/matches", api.MatchRequest{Text: new("secrettext")}).ExpectStatus(http.StatusOK)
 
-	testutil.WaitUntil(t, "the last request is logged", func() bool { return strings.Contains(server.ReadLogs(), "POST /verdicts/matches") })
+	waitUntilLogged(t, server, "POST /verdicts/matches")
 
 	testutil.AssertOmits(t, server.ReadLogs(), submission.Email, expert.Email, "127.0.0.1", "secretquery", "secrettext")
 }

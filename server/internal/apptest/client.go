@@ -15,7 +15,7 @@ import (
 )
 
 // httpClient closes each connection, so that none delays a server's shutdown.
-var httpClient = &http.Client{Transport: &http.Transport{DisableKeepAlives: true}}
+var httpClient = &http.Client{Transport: &http.Transport{DisableKeepAlives: true}, Timeout: testutil.Timeout}
 
 // Client calls the API with a fixed set of headers.
 type Client struct {
