@@ -36,7 +36,8 @@ func findPart(form *multipart.Reader, name string) (*multipart.Part, error) {
 }
 
 func (s *server) getMedia(w http.ResponseWriter, r *http.Request) {
-	image, err := s.readMedia(r)
+	query := r.URL.Query()
+	image, err := s.Media.ReadFile(r.Context(), chi.URLParam(r, "storageKey"), query.Get("expires"), query.Get("signature"))
 	if err != nil {
 		writeError(w, r, err)
 		return
@@ -45,17 +46,6 @@ func (s *server) getMedia(w http.ResponseWriter, r *http.Request) {
 	if _, err := w.Write(image); err != nil {
 		recordFailure(r.Context(), err)
 	}
-}
-
-// readMedia reads the whole image, so that a failing bucket gives a 503 and not half a picture.
-func (s *server) readMedia(r *http.Request) ([]byte, error) {
-	query := r.URL.Query()
-	file, err := s.Media.Open(r.Context(), chi.URLParam(r, "storageKey"), query.Get("expires"), query.Get("signature"))
-	if err != nil {
-		return nil, err
-	}
-	image, err := io.ReadAll(file)
-	return image, errors.Join(err, file.Close())
 }
 
 func (s *server) toMarkedImage(image model.ReportImage) MarkedImage {

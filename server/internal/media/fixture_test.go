@@ -5,7 +5,6 @@ import (
 	"image"
 	"image/color"
 	"image/jpeg"
-	"io"
 	"io/fs"
 	"log/slog"
 	"net/url"
@@ -57,19 +56,16 @@ func (f *fixture) uploadSample() model.Upload {
 	return f.uploadFile(encodeJPEG(f.t, drawSample()))
 }
 
-func (f *fixture) openPath(signedPath string) (io.ReadCloser, error) {
+func (f *fixture) readPath(signedPath string) ([]byte, error) {
 	f.t.Helper()
 	location, err := url.Parse(signedPath)
 	testutil.RequireNoError(f.t, err)
-	return f.service.Open(f.t.Context(), path.Base(location.Path), location.Query().Get("expires"), location.Query().Get("signature"))
+	return f.service.ReadFile(f.t.Context(), path.Base(location.Path), location.Query().Get("expires"), location.Query().Get("signature"))
 }
 
 func (f *fixture) readStoredFile(upload model.Upload) []byte {
 	f.t.Helper()
-	file, err := f.openPath(f.service.SignPath(upload.StorageKey))
-	testutil.RequireNoError(f.t, err)
-	defer file.Close()
-	content, err := io.ReadAll(file)
+	content, err := f.readPath(f.service.SignPath(upload.StorageKey))
 	testutil.RequireNoError(f.t, err)
 	return content
 }

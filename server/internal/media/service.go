@@ -33,7 +33,7 @@ type Options struct {
 	Logger     *slog.Logger
 }
 
-// Service stores, signs, opens and expires screenshots.
+// Service stores, signs, reads and expires screenshots.
 type Service struct {
 	options     Options
 	decodeSlots *semaphore.Weighted

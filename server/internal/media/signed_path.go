@@ -1,13 +1,11 @@
 package media
 
 import (
-	"bytes"
 	"context"
 	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/hex"
 	"fmt"
-	"io"
 	"net/url"
 	"strconv"
 	"time"
@@ -32,9 +30,9 @@ func (s *Service) SignPath(storageKey string) string {
 	return "/media/" + url.PathEscape(storageKey) + "?" + query.Encode()
 }
 
-// Open returns the file that a path from SignPath names. It reads the whole file first, so that a
-// failing bucket gives an error instead of a truncated image.
-func (s *Service) Open(ctx context.Context, storageKey, expires, signature string) (io.ReadCloser, error) {
+// ReadFile returns the file that a path from SignPath names. It is not streamed, so that a failing
+// bucket gives an error instead of a truncated image.
+func (s *Service) ReadFile(ctx context.Context, storageKey, expires, signature string) ([]byte, error) {
 	expiryUnixTime, err := strconv.ParseInt(expires, 10, 64)
 	if err != nil || !hmac.Equal([]byte(signature), []byte(s.computeSignature(storageKey, expires))) {
 		return nil, model.Errorf(model.CodeForbidden, "signature does not match the storage key and expires")
@@ -51,7 +49,7 @@ func (s *Service) Open(ctx context.Context, storageKey, expires, signature strin
 	if err != nil {
 		return nil, fmt.Errorf("read from the media bucket: %w", err)
 	}
-	return io.NopCloser(bytes.NewReader(content)), nil
+	return content, nil
 }
 
 func (s *Service) computeSignature(storageKey, expires string) string {

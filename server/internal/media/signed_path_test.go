@@ -25,22 +25,22 @@ func TestSignedPathIsValidForFortyFiveMinutes(t *testing.T) {
 	signedPath := f.service.SignPath(f.uploadSample().StorageKey)
 	f.clock.Advance(45 * time.Minute)
 
-	_, err := f.openPath(signedPath)
+	_, err := f.readPath(signedPath)
 
 	testutil.RequireNoError(t, err)
 }
 
-func TestOpenRefusesExpiredPath(t *testing.T) {
+func TestReadFileRefusesExpiredPath(t *testing.T) {
 	f := newFixture(t)
 	signedPath := f.service.SignPath(f.uploadSample().StorageKey)
 	f.clock.Advance(time.Hour)
 
-	_, err := f.openPath(signedPath)
+	_, err := f.readPath(signedPath)
 
 	assertErrorCode(t, model.CodeForbidden, err)
 }
 
-func TestOpenRefusesAlteredPath(t *testing.T) {
+func TestReadFileRefusesAlteredPath(t *testing.T) {
 	f := newFixture(t)
 	storageKey, otherStorageKey := f.uploadSample().StorageKey, f.uploadSample().StorageKey
 	signedPath := f.service.SignPath(storageKey)
@@ -54,14 +54,14 @@ func TestOpenRefusesAlteredPath(t *testing.T) {
 		"other signing key": NewService(Options{SigningKey: []byte("other"), Now: f.clock.Now}).SignPath(storageKey),
 	} {
 		t.Run(name, func(t *testing.T) {
-			_, err := f.openPath(alteredPath)
+			_, err := f.readPath(alteredPath)
 			assertErrorCode(t, model.CodeForbidden, err)
 		})
 	}
 }
 
-func TestOpenReportsMissingFile(t *testing.T) {
+func TestReadFileReportsMissingFile(t *testing.T) {
 	f := newFixture(t)
-	_, err := f.openPath(f.service.SignPath("missing.jpg"))
+	_, err := f.readPath(f.service.SignPath("missing.jpg"))
 	assertErrorCode(t, model.CodeNotFound, err)
 }
