@@ -60,6 +60,8 @@ func Load(environment []string) (Config, error) {
 		return Config{}, err
 	}
 	config := Config{Variables: variables.Variables}
+	config.AppleAppIDs = trimEntries(variables.AppleAppIDs)
+	config.AndroidCertificateFingerprints = trimEntries(variables.AndroidCertificateFingerprints)
 	if config.PublicURL, err = parsePublicURL(variables.PublicURL); err != nil {
 		return Config{}, err
 	}
@@ -81,6 +83,14 @@ func Load(environment []string) (Config, error) {
 	}
 	config.RateLimitExemptions, err = parsePrefixes("RATE_LIMIT_EXEMPT_CIDRS", variables.RateLimitExemptCIDRs)
 	return config, err
+}
+
+func trimEntries(entries []string) []string {
+	var trimmed []string
+	for _, entry := range entries {
+		trimmed = append(trimmed, strings.TrimSpace(entry))
+	}
+	return trimmed
 }
 
 func parsePublicURL(text string) (string, error) {

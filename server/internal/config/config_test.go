@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"lakmus/server/internal/config"
+	"lakmus/server/internal/testutil"
 )
 
 var validKey = base64.StdEncoding.EncodeToString(make([]byte, 32))
@@ -34,10 +35,15 @@ func loadConfig(t *testing.T, overrides ...string) config.Config {
 
 func TestErrorNamesVariableWithoutItsValue(t *testing.T) {
 	expectedNames := map[string]string{
-		"DATABASE_URL=":           "DATABASE_URL",
-		"SIGNING_KEY=":            "SIGNING_KEY",
-		"SIGNING_KEY=secret":      "SIGNING_KEY",
-		"TICKET_ENCRYPTION_KEYS=": "TICKET_ENCRYPTION_KEYS",
+		"DATABASE_URL=":              "DATABASE_URL",
+		"MEDIA_URL=":                 "MEDIA_URL",
+		"SMTP_URL=":                  "SMTP_URL",
+		"MAIL_FROM=":                 "MAIL_FROM",
+		"SIGNING_KEY=c2hvcnQ=":       "SIGNING_KEY",
+		"TRUSTED_PROXY_CIDRS=secret": "TRUSTED_PROXY_CIDRS",
+		"SIGNING_KEY=":               "SIGNING_KEY",
+		"SIGNING_KEY=secret":         "SIGNING_KEY",
+		"TICKET_ENCRYPTION_KEYS=":    "TICKET_ENCRYPTION_KEYS",
 		"TICKET_ENCRYPTION_KEYS=" + validKey + ",secret": "TICKET_ENCRYPTION_KEYS",
 		"PUBLIC_URL=lakmus.example":                      "PUBLIC_URL",
 		"PUBLIC_URL=http://lakmus.example/secret":        "PUBLIC_URL",
@@ -66,4 +72,11 @@ func TestListsAcceptSpacesAfterCommas(t *testing.T) {
 	if len(loaded.TicketEncryptionKeys) != 2 || len(loaded.TrustedProxies) != 2 {
 		t.Errorf("expected 2 keys and 2 proxies, actual %d and %d", len(loaded.TicketEncryptionKeys), len(loaded.TrustedProxies))
 	}
+}
+
+func TestAppLinkListsLoseSpacesAfterCommas(t *testing.T) {
+	loaded := loadConfig(t, "APPLE_APP_IDS=A.one, A.two", "ANDROID_CERTIFICATE_FINGERPRINTS=0A:0B, 0C:0D")
+
+	testutil.AssertEqual(t, []string{"A.one", "A.two"}, loaded.AppleAppIDs)
+	testutil.AssertEqual(t, []string{"0A:0B", "0C:0D"}, loaded.AndroidCertificateFingerprints)
 }
