@@ -8,6 +8,7 @@ import (
 	"io"
 	"os"
 	"os/signal"
+	"strings"
 	"syscall"
 
 	"github.com/spf13/pflag"
@@ -60,7 +61,7 @@ func runCommand(ctx context.Context, arguments []string, console console) error 
 	}
 }
 
-// parseFlags parses the arguments of a command that takes only flags.
+// parseFlags parses the arguments of a command that takes only flags, all of which are required.
 func parseFlags(flags *pflag.FlagSet, arguments []string, console console) error {
 	flags.SetOutput(console.stderr)
 	if err := flags.Parse(arguments); err != nil {
@@ -68,6 +69,15 @@ func parseFlags(flags *pflag.FlagSet, arguments []string, console console) error
 	}
 	if flags.NArg() > 0 {
 		return fmt.Errorf("%s does not take the argument %q", flags.Name(), flags.Arg(0))
+	}
+	var missingFlags []string
+	flags.VisitAll(func(flag *pflag.Flag) {
+		if !flag.Changed {
+			missingFlags = append(missingFlags, "--"+flag.Name)
+		}
+	})
+	if len(missingFlags) > 0 {
+		return fmt.Errorf("%s needs %s\n\n%s", flags.Name(), strings.Join(missingFlags, ", "), usage)
 	}
 	return nil
 }

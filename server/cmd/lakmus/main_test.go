@@ -45,6 +45,12 @@ func TestUnknownCommandShowsUsage(t *testing.T) {
 	expectErrorWith(t, runWithInput(t, "", "start"), "Usage:")
 }
 
+func TestStaffCreateNamesMissingFlags(t *testing.T) {
+	err := runWithInput(t, "", "staff", "create", "--email", "editor@team.example")
+
+	expectErrorWith(t, err, "staff create needs --name, --role")
+}
+
 func TestStaffCreateReadsPasswordWithoutLineEnd(t *testing.T) {
 	password := rand.Text()
 	service := createEditor(t, password+"\r\n")
