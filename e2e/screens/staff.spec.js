@@ -321,8 +321,6 @@ scene(
     await staff.pressButton("staff.assignment.release");
     await capture("release");
     await staff.pressDialogButton("common.cancel");
-    await staff.getButton("staff.assignment.release").first().scrollIntoViewIfNeeded();
-    await capture("assignment");
 
     await staff.pressRow(t("staff.duplicates.count", { count: 1 }));
     await capture("duplicates");

@@ -5,6 +5,8 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 export const REPORT_STATUSES = ["received", "in_review", "verified", "rejected"];
 export const STAFF_ROLES = ["expert", "opinion_leader", "editor"];
 
+// The word joiner keeps the ellipsis from ending up alone on a line.
+const ELLIPSIS = "…\u2060";
 const MAX_HOST_LENGTH = 32;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -39,7 +41,7 @@ export function canIncludeDuplicate({ assignee }, report, user) {
 /** A long host loses its start, because its end says who owns it. */
 export function abbreviateHost(urlHost) {
   const host = urlHost.replace(/^www\./, "");
-  return host.length > MAX_HOST_LENGTH ? `…${host.slice(-MAX_HOST_LENGTH)}` : host;
+  return host.length > MAX_HOST_LENGTH ? `${ELLIPSIS}${host.slice(-MAX_HOST_LENGTH)}` : host;
 }
 
 /** Returns the time from `createdAt` to `now` as `{unit, count}` in its largest whole unit. */
