@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 
 import { MarkupEditor } from "@/components/markup/markup-editor";
 import { FullScreenModalRoot } from "@/components/ui";
-import { navigateToTab } from "@/lib/report/navigation";
+import { navigateToTab } from "@/lib/navigation";
 import { selectScreenshots } from "@/lib/store/report-form-slice";
 
 export default function MarkupScreen() {

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 
 import { SentReportList } from "@/components/my-reports/sent-report-list";
 import { AppBar, EmptyState, Screen, ScrollContent } from "@/components/ui";
-import { navigateToTab } from "@/lib/report/navigation";
+import { navigateToTab } from "@/lib/navigation";
 import { selectSentReports } from "@/lib/store/sent-reports-slice";
 
 export default function MyReportsScreen() {

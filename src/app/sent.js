@@ -17,7 +17,7 @@ import {
 } from "@/components/ui";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useDateFormat } from "@/hooks/use-date-format";
-import { navigateToTab } from "@/lib/report/navigation";
+import { navigateToTab } from "@/lib/navigation";
 import { selectSentReportById } from "@/lib/store/sent-reports-slice";
 
 export default function SentScreen() {

@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { useDispatch } from "react-redux";
 
 import { useServices } from "@/hooks/use-services";
-import { navigateToTab } from "@/lib/report/navigation";
+import { navigateToTab } from "@/lib/navigation";
 import { receiveShare } from "@/lib/store/draft-thunks";
 import { importScreenshots } from "@/lib/store/screenshot-thunks";
 

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import { useDispatch } from "react-redux";
 
-import { navigateToTab } from "@/lib/report/navigation";
+import { navigateToTab } from "@/lib/navigation";
 import { startReportFromQuery } from "@/lib/store/draft-thunks";
 
 /** Returns `startReport(query)`, which opens the report form filled from a search query. */
