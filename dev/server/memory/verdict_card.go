@@ -29,8 +29,7 @@ func (t *tables) selectByFilter(filter store.VerdictFilter) []verdictRow {
 	return selectRows(t.verdicts, func(row verdictRow) bool {
 		return row.IsListed() &&
 			(filter.CategoryID == "" || row.CategoryID == filter.CategoryID) &&
-			(filter.URLKey == "" || row.URLKey == filter.URLKey) &&
-			(!filter.IsOwnOnly || row.Publisher == nil)
+			(filter.URLKey == "" || row.URLKey == filter.URLKey)
 	})
 }
 

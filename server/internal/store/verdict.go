@@ -13,11 +13,9 @@ type VerdictFilter struct {
 	// CategoryID and URLKey match every verdict when empty.
 	CategoryID string
 	URLKey     string
-	// IsOwnOnly leaves out verdicts that have a Publisher.
-	IsOwnOnly bool
-	After     *Cursor
-	Offset    int
-	Limit     int
+	After      *Cursor
+	Offset     int
+	Limit      int
 }
 
 // VerdictReader reads verdicts and categories.
