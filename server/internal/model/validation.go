@@ -34,13 +34,13 @@ var (
 	hostProfile = idna.New(idna.MapForLookup(), idna.StrictDomainName(false), idna.CheckHyphens(false))
 )
 
-// zeroWidthSpaces are the zero-width space, the word joiner and the byte order mark.
-const zeroWidthSpaces = "\u200B\u2060\uFEFF"
+// invisibleCharacters are the zero-width spaces, the byte order mark and the direction marks.
+const invisibleCharacters = "\u200B\u2060\uFEFF\u200E\u200F\u202A\u202B\u202C\u202D\u202E\u2066\u2067\u2068\u2069"
 
 // TrimText removes surrounding white space, and the invisible characters that come with copied text.
 func TrimText(text string) string {
 	return strings.TrimFunc(text, func(character rune) bool {
-		return unicode.In(character, unicode.White_Space, unicode.Bidi_Control) || strings.ContainsRune(zeroWidthSpaces, character)
+		return unicode.IsSpace(character) || strings.ContainsRune(invisibleCharacters, character)
 	})
 }
 

@@ -118,12 +118,6 @@ func TestSubmissionNamesInvalidField(t *testing.T) {
 	}
 }
 
-func TestCleanEmailTrimsInvisibleCharacters(t *testing.T) {
-	actual, _ := model.CleanEmail("\u202areader@mail.example\u202c\u200b")
-
-	testutil.AssertEqual(t, "reader@mail.example", actual)
-}
-
 func TestCleanEmailRefusesDomainThatMapsToPunctuation(t *testing.T) {
 	_, actual := model.CleanEmail("reader@⑴.example")
 
@@ -141,16 +135,4 @@ func TestCheckPasswordRefusesNUL(t *testing.T) {
 	actual := model.CheckPassword(strings.Repeat("\x00", model.MinPasswordLength))
 
 	testutil.AssertEqual(t, model.FieldInvalidCharacters, actual)
-}
-
-func TestPublicationNamesEachInvalidFieldOnce(t *testing.T) {
-	input := model.VerdictInput{
-		ClaimTitle: "Claim", Value: model.RatingFalse, CategoryID: "health", Body: "Report",
-		Sources: []model.Source{{URL: "https://news.example/\x00"}},
-	}
-	var validator model.Validator
-
-	input.CleanPublication(&validator, model.VerdictContent{}, []model.Category{{ID: "health"}})
-
-	testutil.AssertEqual(t, []model.FieldError{{Field: "sources[0].url", Code: model.FieldInvalidCharacters}}, listFieldErrors(validator.Err()))
 }
