@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 
@@ -64,4 +65,20 @@ func TestStalledDependencyGives503(t *testing.T) {
 	})
 
 	server.Get("/categories").ExpectProblem(http.StatusServiceUnavailable, model.CodeUnavailable)
+}
+
+// A write to a client that has left fails with an error that quotes its IP.
+func TestFailureAfterClientLeftIsNotLogged(t *testing.T) {
+	t.Parallel()
+	const clientIP = "192.0.2.1"
+	server := startWithFailingStore(t, func(ctx context.Context) error {
+		<-ctx.Done()
+		return errors.New("write to " + clientIP)
+	})
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	server.App.Handler.ServeHTTP(httptest.NewRecorder(), httptest.NewRequestWithContext(ctx, http.MethodGet, "/categories", nil))
+
+	testutil.AssertOmits(t, server.ReadLogs(), clientIP)
 }

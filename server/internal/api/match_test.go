@@ -82,6 +82,11 @@ func TestMatchRefusesTextOver5000Characters(t *testing.T) {
 	apptest.Start(t).Post("/verdicts/matches", request).ExpectFieldError("text", model.FieldTooLong)
 }
 
+func TestMatchRefusesLimitOver10(t *testing.T) {
+	t.Parallel()
+	apptest.Start(t).Post("/verdicts/matches", api.MatchRequest{Limit: new(11)}).ExpectFieldError("limit", model.FieldInvalidValue)
+}
+
 func TestSearchFindsVerdictRightAfterPublication(t *testing.T) {
 	t.Parallel()
 	server, expert := startWithMember(t, model.RoleExpert)

@@ -48,6 +48,29 @@ func TestLogsHoldNoAddressIPOrSearchText(t *testing.T) {
 	testutil.AssertOmits(t, server.ReadLogs(), submission.Email, expert.Email, "127.0.0.1", "secretquery", "secrettext")
 }
 
+func TestRefusalsQuoteNoAddress(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	submission := apptest.NewSubmission()
+	address := submission.Email
+	submission.Email += ","
+
+	for _, response := range []apptest.Response{server.Post("/reports", submission), server.Get("/verdicts?limit=" + address)} {
+		testutil.AssertOmits(t, string(response.Body), address)
+	}
+}
+
+func TestMetricsHoldNoRequestPath(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	server.Get("/verdicts/secretpath")
+	server.Get("/secretpath")
+	server.Get("/healthz")
+	waitUntilLogged(t, server, "GET /healthz")
+
+	testutil.AssertOmits(t, scrapeMetrics(t, server), "secretpath")
+}
+
 func TestExpiryJobDeletesTicketAfter60Days(t *testing.T) {
 	t.Parallel()
 	server := apptest.Start(t)

@@ -109,3 +109,10 @@ func TestReportNamesWhoReviewsItsPublication(t *testing.T) {
 
 	testutil.AssertEqual(t, []model.StaffProfile{expert.StaffProfile}, actual.DuplicateAssignees)
 }
+
+func TestDuplicatesRefuseLimitOver500(t *testing.T) {
+	t.Parallel()
+	_, assignee, reportID := startWithAssignedReport(t)
+
+	assignee.Get("/staff/reports/"+reportID.String()+"/duplicates?limit=501").ExpectFieldError("limit", model.FieldInvalidValue)
+}

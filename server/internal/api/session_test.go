@@ -63,6 +63,23 @@ func TestTenFailedSignInsThrottleAccount(t *testing.T) {
 	signIn(server, expert.Email, expert.Password).ExpectProblem(http.StatusTooManyRequests, model.CodeRateLimited)
 }
 
+func TestParallelGuessesShareAccountThrottle(t *testing.T) {
+	t.Parallel()
+	server, expert := startWithMember(t, model.RoleExpert)
+
+	actual := countStatuses(15, func(int) apptest.Response { return signIn(server, expert.Email, "incorrect") })
+
+	testutil.AssertEqual(t, map[int]int{http.StatusUnauthorized: 10, http.StatusTooManyRequests: 5}, actual)
+}
+
+func TestAccountThrottleCoversPasswordChange(t *testing.T) {
+	t.Parallel()
+	server, expert := startWithMember(t, model.RoleExpert)
+	failSignIns(server, expert, 10)
+
+	changePassword(expert, expert.Password, rand.Text()).ExpectProblem(http.StatusTooManyRequests, model.CodeRateLimited)
+}
+
 func TestAccountThrottleEndsAfter15Minutes(t *testing.T) {
 	t.Parallel()
 	server, expert := startWithMember(t, model.RoleExpert)

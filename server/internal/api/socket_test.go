@@ -15,7 +15,7 @@ import (
 	"lakmus/server/internal/model"
 )
 
-func openSocket(t *testing.T, server *apptest.Server, token string) *websocket.Conn {
+func dialSocket(t *testing.T, server *apptest.Server) *websocket.Conn {
 	t.Helper()
 	socket, response, err := websocket.DefaultDialer.DialContext(t.Context(), strings.Replace(server.URL, "http", "ws", 1)+"/staff/events", nil)
 	testutil.RequireNoError(t, err)
@@ -23,6 +23,12 @@ func openSocket(t *testing.T, server *apptest.Server, token string) *websocket.C
 	t.Cleanup(func() { testutil.RequireNoError(t, socket.Close()) })
 	// Shorter than the ping interval, whose own token check would hide a missed revocation.
 	testutil.RequireNoError(t, socket.SetReadDeadline(time.Now().Add(20*time.Second)))
+	return socket
+}
+
+func openSocket(t *testing.T, server *apptest.Server, token string) *websocket.Conn {
+	t.Helper()
+	socket := dialSocket(t, server)
 	testutil.RequireNoError(t, socket.WriteJSON(map[string]string{"token": token}))
 	return socket
 }
@@ -89,4 +95,20 @@ func TestDeactivationClosesSocket(t *testing.T) {
 	changeUser(editor, expert.ID, deactivation).ExpectStatus(http.StatusOK)
 
 	countEventsUntilRefusal(t, socket)
+}
+
+func TestSocketWithoutTokenMessageIsClosed(t *testing.T) {
+	t.Parallel()
+	if _, _, err := dialSocket(t, apptest.Start(t)).ReadMessage(); !websocket.IsCloseError(err, websocket.ClosePolicyViolation) {
+		t.Errorf("expected close code %d, actual error: %v", websocket.ClosePolicyViolation, err)
+	}
+}
+
+func TestSocketRefusesOversizedMessage(t *testing.T) {
+	t.Parallel()
+	socket := openSocket(t, apptest.Start(t), strings.Repeat("a", 4096))
+
+	if _, _, err := socket.ReadMessage(); !websocket.IsCloseError(err, websocket.CloseMessageTooBig) {
+		t.Errorf("expected close code %d, actual error: %v", websocket.CloseMessageTooBig, err)
+	}
 }
