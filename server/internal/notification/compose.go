@@ -92,14 +92,14 @@ func buildContent(outcome reportOutcome, refCodes []string, publicURL string) ma
 	if verdict == nil {
 		content.Heading = rejectedHeading.selectForm(len(refCodes)).Translate(language)
 		content.Introduction = rejectedIntroduction.Translate(language)
-		content.ReasonLines = splitLines(outcome.rejectReason)
+		content.ReasonLines = locale.SplitParagraphs(outcome.rejectReason)
 		return content
 	}
 	content.Heading = verifiedHeading.selectForm(len(refCodes)).Translate(language)
 	content.Link = locale.BuildVerdictURL(publicURL, verdict.ID)
 	if verdict.Retraction != nil {
 		content.Introduction = retractedIntroduction.Translate(language)
-		content.ReasonLines = splitLines(verdict.Retraction.Reason)
+		content.ReasonLines = locale.SplitParagraphs(verdict.Retraction.Reason)
 		content.LinkLabel = retractedLink.Translate(language)
 		return content
 	}
@@ -111,8 +111,4 @@ func buildContent(outcome reportOutcome, refCodes []string, publicURL string) ma
 		content.Credit = publisherLabel.Translate(language) + ": " + verdict.Publisher.Name
 	}
 	return content
-}
-
-func splitLines(text string) []string {
-	return strings.FieldsFunc(text, func(character rune) bool { return character == '\n' || character == '\r' })
 }

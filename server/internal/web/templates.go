@@ -53,7 +53,7 @@ func buildTemplateFunctions(language model.Locale) template.FuncMap {
 		"buildAssetPath":      buildAssetPath,
 		"countCharacters":     utf8.RuneCountInString,
 		"extractHost":         locale.ExtractDisplayHost,
-		"splitParagraphs":     splitParagraphs,
+		"splitParagraphs":     locale.SplitParagraphs,
 		"truncateText":        locale.TruncateText,
 	}
 }
@@ -67,4 +67,8 @@ func renderPage(writer http.ResponseWriter, status int, name string, language mo
 	setLanguageHeaders(writer, language)
 	writeResponse(writer, status, "text/html; charset=utf-8", buffer.Bytes())
 	return nil
+}
+
+func formatTimestamp(instant time.Time) string {
+	return instant.UTC().Format(time.RFC3339)
 }

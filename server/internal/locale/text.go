@@ -16,3 +16,14 @@ func TruncateText(text string, maxLength int) string {
 	}
 	return string(characters[:maxLength-1]) + "…"
 }
+
+// SplitParagraphs splits text at every run of line breaks, as the app does.
+func SplitParagraphs(text string) []string {
+	var paragraphs []string
+	for line := range strings.Lines(text) {
+		if paragraph := strings.TrimSpace(line); paragraph != "" {
+			paragraphs = append(paragraphs, paragraph)
+		}
+	}
+	return paragraphs
+}
