@@ -7,11 +7,10 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/testutil"
-
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/staff"
+	"lakmus/server/internal/testutil"
 )
 
 func runWithInput(t *testing.T, input string, arguments ...string) error {

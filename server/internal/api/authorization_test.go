@@ -6,14 +6,13 @@ import (
 	"strings"
 	"testing"
 
-	"lakmus/server/internal/testutil"
-
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/staff"
+	"lakmus/server/internal/testutil"
 )
 
 // staffRoute is a call that succeeds for a member who is allowed to make it.

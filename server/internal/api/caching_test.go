@@ -4,11 +4,10 @@ import (
 	"net/http"
 	"testing"
 
-	"lakmus/server/internal/testutil"
-
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 func TestPublicReadsAnswer304ToMatchingETag(t *testing.T) {

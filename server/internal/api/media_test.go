@@ -8,12 +8,11 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/testutil"
-
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/media"
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 func newImageSubmission(storageKeys ...string) model.Submission {

@@ -7,11 +7,10 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/testutil"
-
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/smtptest"
+	"lakmus/server/internal/testutil"
 )
 
 func TestLogLineCarriesResponseRequestID(t *testing.T) {

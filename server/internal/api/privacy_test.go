@@ -5,11 +5,10 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/testutil"
-
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 func TestStaffResponsesHoldNoAddressOrDeviceID(t *testing.T) {

@@ -6,10 +6,9 @@ import (
 	"net/netip"
 	"testing"
 
-	"lakmus/server/internal/testutil"
-
 	"lakmus/server/internal/app"
 	"lakmus/server/internal/apptest"
+	"lakmus/server/internal/testutil"
 )
 
 const signInLimit = 60

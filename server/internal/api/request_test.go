@@ -10,10 +10,9 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/testutil"
-
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 // startRawRequest opens a connection, and writes text as the start of an HTTP request.

@@ -4,13 +4,12 @@ import (
 	"net/http"
 	"testing"
 
-	"lakmus/server/internal/testutil"
-
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 var satireRejection = api.Rejection{Reason: "This is satire."}

@@ -7,12 +7,11 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/testutil"
-
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/staff"
+	"lakmus/server/internal/testutil"
 )
 
 func signIn(server *apptest.Server, email, password string) apptest.Response {

@@ -6,13 +6,12 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/testutil"
-
 	"github.com/gorilla/websocket"
 
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 func dialSocket(t *testing.T, server *apptest.Server) *websocket.Conn {

@@ -5,14 +5,13 @@ import (
 	"sync"
 	"testing"
 
-	"lakmus/server/internal/testutil"
-
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 const articleURL = "https://news.example/articles/42"

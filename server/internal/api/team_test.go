@@ -6,12 +6,11 @@ import (
 	"strings"
 	"testing"
 
-	"lakmus/server/internal/testutil"
-
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/apptest"
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/review"
+	"lakmus/server/internal/testutil"
 )
 
 var deactivation = model.StaffUserChange{IsActive: new(false)}

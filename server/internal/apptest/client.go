@@ -8,10 +8,9 @@ import (
 	"net/http"
 	"testing"
 
-	"lakmus/server/internal/testutil"
-
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 // httpClient closes each connection, so that none delays a server's shutdown.

@@ -8,12 +8,11 @@ import (
 	"mime/multipart"
 	"net/http"
 
-	"lakmus/server/internal/testutil"
-
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/api"
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 // Member is a signed-in staff member. Its embedded Client sends the token.

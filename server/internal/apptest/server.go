@@ -12,8 +12,6 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/testutil"
-
 	"gocloud.dev/blob/memblob"
 
 	"lakmus/server/internal/app"
@@ -21,6 +19,7 @@ import (
 	"lakmus/server/internal/notification"
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/smtptest"
+	"lakmus/server/internal/testutil"
 )
 
 // PublicURL is the base of the links in mail and shares.

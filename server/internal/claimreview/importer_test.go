@@ -9,6 +9,7 @@ import (
 
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 type recordingObserver struct {
@@ -24,21 +25,21 @@ func (*recordingObserver) ReportProgress(int) {}
 func newImporter(t *testing.T, database store.Store, options Options) *Importer {
 	t.Helper()
 	importer, err := NewImporter(t.Context(), database, options)
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	return importer
 }
 
 func importLines(t *testing.T, database store.Store, options Options, lines ...string) (Summary, []string) {
 	t.Helper()
 	importer, observer := newImporter(t, database, options), &recordingObserver{}
-	requireNoError(t, importer.ImportFile(t.Context(), strings.NewReader(strings.Join(lines, "\n")), observer))
+	testutil.RequireNoError(t, importer.ImportFile(t.Context(), strings.NewReader(strings.Join(lines, "\n")), observer))
 	return importer.GetSummary(), observer.skips
 }
 
 func countVerdicts(t *testing.T, database store.Store) int {
 	t.Helper()
 	verdictCount, err := database.CountVerdicts(t.Context(), store.VerdictFilter{})
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	return verdictCount
 }
 
@@ -53,38 +54,38 @@ func formatReviews(reviewCount int) []string {
 func TestImportStoresEveryBatch(t *testing.T) {
 	database := postgrestest.NewStore(t)
 	actual, _ := importLines(t, database, testOptions, formatReviews(2*batchSize+1)...)
-	assertEqual(t, Summary{ImportedCount: 2*batchSize + 1}, actual)
-	assertEqual(t, 2*batchSize+1, countVerdicts(t, database))
+	testutil.AssertEqual(t, Summary{ImportedCount: 2*batchSize + 1}, actual)
+	testutil.AssertEqual(t, 2*batchSize+1, countVerdicts(t, database))
 }
 
 func TestImportAnnouncesVerdictsToRunningServers(t *testing.T) {
 	database := postgrestest.NewStore(t)
 	importLines(t, database, testOptions, formatReview(1, node{"headline": "Title"}))
 	changes, err := database.ListVerdictChanges(t.Context(), 0, 10)
-	requireNoError(t, err)
-	assertEqual(t, 1, len(changes))
-	assertEqual(t, "Title", changes[0].ReviewTitle)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, 1, len(changes))
+	testutil.AssertEqual(t, "Title", changes[0].ReviewTitle)
 }
 
 func TestSecondImportAddsNothing(t *testing.T) {
 	database := postgrestest.NewStore(t)
 	importLines(t, database, testOptions, firstReview, secondReview)
 	actual, _ := importLines(t, database, testOptions, firstReview, secondReview)
-	assertEqual(t, Summary{PresentCount: 2}, actual)
-	assertEqual(t, 2, countVerdicts(t, database))
+	testutil.AssertEqual(t, Summary{PresentCount: 2}, actual)
+	testutil.AssertEqual(t, 2, countVerdicts(t, database))
 }
 
 func TestImportKeepsEachClaimOfOneReview(t *testing.T) {
 	otherClaim := formatReview(1, node{"claimReviewed": "Another claim"})
 	actual, _ := importLines(t, postgrestest.NewStore(t), testOptions, firstReview, otherClaim, firstReview)
-	assertEqual(t, Summary{ImportedCount: 2, PresentCount: 1}, actual)
+	testutil.AssertEqual(t, Summary{ImportedCount: 2, PresentCount: 1}, actual)
 }
 
 func TestImportReportsABadRecordAndKeepsTheOthers(t *testing.T) {
 	summary, skips := importLines(t, postgrestest.NewStore(t), testOptions,
 		firstReview, "", formatReview(3, node{"datePublished": nil}), secondReview)
-	assertEqual(t, Summary{ImportedCount: 2, SkippedCount: 1}, summary)
-	assertEqual(t, []string{"line 3, record 2: datePublished is missing"}, skips)
+	testutil.AssertEqual(t, Summary{ImportedCount: 2, SkippedCount: 1}, summary)
+	testutil.AssertEqual(t, []string{"line 3, record 2: datePublished is missing"}, skips)
 }
 
 func TestImportCountsEachUnknownRating(t *testing.T) {
@@ -93,7 +94,7 @@ func TestImportCountsEachUnknownRating(t *testing.T) {
 		lines = append(lines, formatReview(index, node{"reviewRating": label}))
 	}
 	actual, _ := importLines(t, postgrestest.NewStore(t), testOptions, lines...)
-	assertEqual(t, []UnknownRating{{"Half true", 2}, {"Faux", 1}}, actual.UnknownRatings)
+	testutil.AssertEqual(t, []UnknownRating{{"Half true", 2}, {"Faux", 1}}, actual.UnknownRatings)
 }
 
 func TestDryRunCountsLikeAnImportAndStoresNothing(t *testing.T) {
@@ -102,16 +103,16 @@ func TestDryRunCountsLikeAnImportAndStoresNothing(t *testing.T) {
 	options := testOptions
 	options.IsDryRun = true
 	actual, _ := importLines(t, database, options, firstReview, secondReview, secondReview)
-	assertEqual(t, Summary{ImportedCount: 1, PresentCount: 2}, actual)
-	assertEqual(t, 1, countVerdicts(t, database))
+	testutil.AssertEqual(t, Summary{ImportedCount: 1, PresentCount: 2}, actual)
+	testutil.AssertEqual(t, 1, countVerdicts(t, database))
 }
 
 func TestImportKeepsTheRecordsBeforeAReadError(t *testing.T) {
 	database := postgrestest.NewStore(t)
 	err := newImporter(t, database, testOptions).ImportFile(t.Context(), strings.NewReader("["+firstReview+",{"), &recordingObserver{})
 	_, isReadError := errors.AsType[*ReadError](err)
-	assertEqual(t, true, isReadError)
-	assertEqual(t, 1, countVerdicts(t, database))
+	testutil.AssertEqual(t, true, isReadError)
+	testutil.AssertEqual(t, 1, countVerdicts(t, database))
 }
 
 func TestImportStopsWhenItsContextEnds(t *testing.T) {
@@ -119,8 +120,8 @@ func TestImportStopsWhenItsContextEnds(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 	err := importer.ImportFile(ctx, strings.NewReader("[1,2,3]"), &recordingObserver{})
-	assertEqual(t, true, errors.Is(err, context.Canceled))
-	assertEqual(t, 1, importer.GetSummary().SkippedCount)
+	testutil.AssertEqual(t, true, errors.Is(err, context.Canceled))
+	testutil.AssertEqual(t, 1, importer.GetSummary().SkippedCount)
 }
 
 func TestImportReturnsTheErrorOfTheStore(t *testing.T) {
@@ -128,11 +129,11 @@ func TestImportReturnsTheErrorOfTheStore(t *testing.T) {
 	importer := newImporter(t, database, testOptions)
 	database.Close()
 	err := importer.ImportFile(t.Context(), strings.NewReader(strings.Join(formatReviews(3*batchSize), "\n")), &recordingObserver{})
-	assertEqual(t, true, strings.HasPrefix(fmt.Sprint(err), "save 1000 verdicts: "))
-	assertEqual(t, Summary{}, importer.GetSummary())
+	testutil.AssertEqual(t, true, strings.HasPrefix(fmt.Sprint(err), "save 1000 verdicts: "))
+	testutil.AssertEqual(t, Summary{}, importer.GetSummary())
 }
 
 func TestNewImporterRefusesAnUnknownCategory(t *testing.T) {
 	_, err := NewImporter(t.Context(), postgrestest.NewStore(t), Options{CategoryID: "sport"})
-	assertEqual(t, `unknown category "sport", expected one of [health politics economy science climate security society other]`, fmt.Sprint(err))
+	testutil.AssertEqual(t, `unknown category "sport", expected one of [health politics economy science climate security society other]`, fmt.Sprint(err))
 }

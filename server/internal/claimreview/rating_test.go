@@ -7,6 +7,7 @@ import (
 
 	"lakmus/server/internal/locale"
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 func TestFindRatingIgnoresCaseAndSeparators(t *testing.T) {
@@ -21,8 +22,8 @@ func TestFindRatingIgnoresCaseAndSeparators(t *testing.T) {
 	} {
 		t.Run(label, func(t *testing.T) {
 			actual, err := RatingMap{}.findRating(label)
-			requireNoError(t, err)
-			assertEqual(t, expected, actual)
+			testutil.RequireNoError(t, err)
+			testutil.AssertEqual(t, expected, actual)
 		})
 	}
 }
@@ -31,8 +32,8 @@ func TestFindRatingKnowsTheLabelsThatLakmusPublishes(t *testing.T) {
 	for _, language := range []model.Locale{model.LocaleEnglish, model.LocalePolish} {
 		for _, expected := range model.Ratings {
 			actual, err := RatingMap{}.findRating(locale.DescribeRating(language, expected).Label)
-			requireNoError(t, err)
-			assertEqual(t, expected, actual)
+			testutil.RequireNoError(t, err)
+			testutil.AssertEqual(t, expected, actual)
 		}
 	}
 }
@@ -40,20 +41,20 @@ func TestFindRatingKnowsTheLabelsThatLakmusPublishes(t *testing.T) {
 func TestFindRatingNeverGuesses(t *testing.T) {
 	for _, label := range []string{"W większości fałsz", "Mostly false", "Not true", "False?", "False: the photo is old", "1"} {
 		_, err := RatingMap{}.findRating(label)
-		assertEqual(t, fmt.Sprintf("unknown rating %q", label), fmt.Sprint(err))
+		testutil.AssertEqual(t, fmt.Sprintf("unknown rating %q", label), fmt.Sprint(err))
 	}
 }
 
 func TestRatingMapOverridesTheBuiltInTable(t *testing.T) {
 	actual, err := RatingMap{"manipulacja": model.RatingFalse}.findRating("Manipulacja")
-	requireNoError(t, err)
-	assertEqual(t, model.RatingFalse, actual)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, model.RatingFalse, actual)
 }
 
 func TestParseRatingMapNormalizesLabelsAndValues(t *testing.T) {
 	actual, err := ParseRatingMap(strings.NewReader("\uFEFF" + `{"Half-True": "Mostly true", "FALSO.": false}`))
-	requireNoError(t, err)
-	assertEqual(t, RatingMap{"half true": model.RatingMostlyTrue, "falso": model.RatingFalse}, actual)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, RatingMap{"half true": model.RatingMostlyTrue, "falso": model.RatingFalse}, actual)
 }
 
 func TestParseRatingMapNamesTheMistake(t *testing.T) {

@@ -13,6 +13,7 @@ import (
 	"golang.org/x/text/encoding/unicode"
 
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 var firstReview, secondReview = formatReview(1, nil), formatReview(2, nil)
@@ -56,8 +57,8 @@ func TestReadRecordsReadsEachContainerForm(t *testing.T) {
 	for name, content := range containerForms {
 		t.Run(name, func(t *testing.T) {
 			actual, _, err := readResults(content)
-			requireNoError(t, err)
-			assertEqual(t, []string{"Claim 1", "Claim 2"}, actual)
+			testutil.RequireNoError(t, err)
+			testutil.AssertEqual(t, []string{"Claim 1", "Claim 2"}, actual)
 		})
 	}
 }
@@ -65,9 +66,9 @@ func TestReadRecordsReadsEachContainerForm(t *testing.T) {
 func TestReadRecordsIgnoresByteOrderMarkAndLineEnds(t *testing.T) {
 	for name, content := range containerForms {
 		expectedResults, expectedLines, err := readResults(content)
-		requireNoError(t, err)
+		testutil.RequireNoError(t, err)
 		utf16Content, err := unicode.UTF16(unicode.LittleEndian, unicode.UseBOM).NewEncoder().String(content)
-		requireNoError(t, err)
+		testutil.RequireNoError(t, err)
 		for encoding, variant := range map[string]string{
 			"UTF-8 BOM": "\uFEFF" + content,
 			"CRLF":      strings.ReplaceAll(content, "\n", "\r\n"),
@@ -75,9 +76,9 @@ func TestReadRecordsIgnoresByteOrderMarkAndLineEnds(t *testing.T) {
 		} {
 			t.Run(name+"/"+encoding, func(t *testing.T) {
 				actualResults, actualLines, err := readResults(variant)
-				requireNoError(t, err)
-				assertEqual(t, expectedResults, actualResults)
-				assertEqual(t, expectedLines, actualLines)
+				testutil.RequireNoError(t, err)
+				testutil.AssertEqual(t, expectedResults, actualResults)
+				testutil.AssertEqual(t, expectedLines, actualLines)
 			})
 		}
 	}
@@ -85,8 +86,8 @@ func TestReadRecordsIgnoresByteOrderMarkAndLineEnds(t *testing.T) {
 
 func TestReadRecordsGivesTheFirstLineOfEachRecord(t *testing.T) {
 	_, actual, err := readResults(containerForms["indented array"])
-	requireNoError(t, err)
-	assertEqual(t, []int{2, 13}, actual)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, []int{2, 13}, actual)
 }
 
 func TestReadRecordsContinuesAfterABadLine(t *testing.T) {
@@ -99,30 +100,30 @@ func TestReadRecordsContinuesAfterABadLine(t *testing.T) {
 	} {
 		t.Run(badLine, func(t *testing.T) {
 			actualResults, actualLines, err := readResults(strings.Join([]string{badLine, firstReview, badLine, secondReview}, "\n"))
-			requireNoError(t, err)
-			assertEqual(t, []string{cause, "Claim 1", cause, "Claim 2"}, actualResults)
-			assertEqual(t, []int{1, 2, 3, 4}, actualLines)
+			testutil.RequireNoError(t, err)
+			testutil.AssertEqual(t, []string{cause, "Claim 1", cause, "Claim 2"}, actualResults)
+			testutil.AssertEqual(t, []int{1, 2, 3, 4}, actualLines)
 		})
 	}
 }
 
 func TestReadRecordsContinuesAfterABadArrayElement(t *testing.T) {
 	actual, _, err := readResults("[" + firstReview + `,1e999,{"item":null},` + secondReview + "]")
-	requireNoError(t, err)
-	assertEqual(t, []string{"Claim 1", errNotAnObject.Error(), errNotAnObject.Error(), "Claim 2"}, actual)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, []string{"Claim 1", errNotAnObject.Error(), errNotAnObject.Error(), "Claim 2"}, actual)
 }
 
 func TestReadRecordsReadsALineLongerThanItsBuffer(t *testing.T) {
 	longLine := formatReview(2, node{"image": strings.Repeat("x", 3*sampleSize)})
 	actual, _, err := readResults(firstReview + "\n" + longLine + "\nbroken\n" + firstReview)
-	requireNoError(t, err)
-	assertEqual(t, []string{"Claim 1", "Claim 2", "invalid JSON: invalid character 'b' looking for beginning of value", "Claim 1"}, actual)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, []string{"Claim 1", "Claim 2", "invalid JSON: invalid character 'b' looking for beginning of value", "Claim 1"}, actual)
 }
 
 func TestReadRecordsSkipsARecordThatIsNotUTF8(t *testing.T) {
 	actual, _, err := readResults(strings.Replace(firstReview, "Claim 1", "Fa\xb3sz", 1))
-	requireNoError(t, err)
-	assertEqual(t, []string{"claimReviewed is not valid UTF-8; save the file as UTF-8"}, actual)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, []string{"claimReviewed is not valid UTF-8; save the file as UTF-8"}, actual)
 }
 
 func TestReadRecordsNamesWhyAFileIsUnreadable(t *testing.T) {
@@ -135,7 +136,7 @@ func TestReadRecordsNamesWhyAFileIsUnreadable(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, _, err := readResults(testCase.content)
-			assertEqual(t, testCase.expected, fmt.Sprint(err))
+			testutil.AssertEqual(t, testCase.expected, fmt.Sprint(err))
 		})
 	}
 }
@@ -153,8 +154,8 @@ func TestReadRecordsHandlesRecordsBeforeTheFileEnds(t *testing.T) {
 			source := io.MultiReader(strings.NewReader(form.prefix+strings.Repeat(form.element, recordCount)), iotest.ErrReader(diskError))
 			actualCount := 0
 			err := readRecords(source, func(record) error { actualCount++; return nil })
-			assertEqual(t, true, errors.Is(err, diskError))
-			assertEqual(t, recordCount, actualCount)
+			testutil.AssertEqual(t, true, errors.Is(err, diskError))
+			testutil.AssertEqual(t, recordCount, actualCount)
 		})
 	}
 }
@@ -198,5 +199,5 @@ func assertStorable(t *testing.T, verdict model.Verdict) {
 	validator.CleanText("body", verdict.Body, 0, model.MaxBodyLength)
 	validator.CleanText("reviewTitle", verdict.ReviewTitle, 0, model.MaxClaimTitleLength)
 	validator.CleanText("publisher.name", verdict.Publisher.Name, 1, model.MaxURLLength)
-	requireNoError(t, validator.Err())
+	testutil.RequireNoError(t, validator.Err())
 }

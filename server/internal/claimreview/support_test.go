@@ -4,10 +4,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"maps"
-	"testing"
 	"time"
-
-	"github.com/google/go-cmp/cmp"
 )
 
 var testOptions = Options{CategoryID: "other", Now: time.Date(2026, time.June, 1, 9, 0, 0, 0, time.UTC)}
@@ -29,18 +26,4 @@ func formatReview(number int, overrides node) string {
 		panic(err)
 	}
 	return string(encoded)
-}
-
-func assertEqual[T any](t *testing.T, expected, actual T) {
-	t.Helper()
-	if difference := cmp.Diff(expected, actual); difference != "" {
-		t.Errorf("mismatch (-expected +actual):\n%s", difference)
-	}
-}
-
-func requireNoError(tb testing.TB, err error) {
-	tb.Helper()
-	if err != nil {
-		tb.Fatal(err)
-	}
 }

@@ -8,20 +8,21 @@ import (
 	"time"
 
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 	"lakmus/server/internal/urlkey"
 )
 
 func convertReview(t *testing.T, overrides node, options Options) (model.Verdict, error) {
 	t.Helper()
 	var found record
-	requireNoError(t, json.Unmarshal([]byte(formatReview(1, overrides)), &found.properties))
+	testutil.RequireNoError(t, json.Unmarshal([]byte(formatReview(1, overrides)), &found.properties))
 	return convertRecord(found, options)
 }
 
 func requireVerdict(t *testing.T, overrides node) model.Verdict {
 	t.Helper()
 	verdict, err := convertReview(t, overrides, testOptions)
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	return verdict
 }
 
@@ -32,7 +33,7 @@ func TestVerdictTakesItsContentFromTheReview(t *testing.T) {
 		"reviewBody":    "First.\r\nSecond.",
 		"itemReviewed":  node{"url": "https://news.example/garlic-cure?utm_source=mail"},
 	})
-	assertEqual(t, model.VerdictContent{
+	testutil.AssertEqual(t, model.VerdictContent{
 		ClaimTitle: "Garlic cures <b>flu</b> &amp; colds",
 		Value:      model.RatingFalse,
 		CategoryID: "other",
@@ -40,17 +41,17 @@ func TestVerdictTakesItsContentFromTheReview(t *testing.T) {
 		Sources:    []model.Source{{Title: "No, garlic does not cure flu", URL: "https://www.checker.example/reviews/1"}},
 		CheckedURL: "https://news.example/garlic-cure",
 	}, actual.VerdictContent)
-	assertEqual(t, "No, garlic does not cure flu", actual.ReviewTitle)
-	assertEqual(t, urlkey.Derive("https://news.example/garlic-cure"), actual.URLKey)
+	testutil.AssertEqual(t, "No, garlic does not cure flu", actual.ReviewTitle)
+	testutil.AssertEqual(t, urlkey.Derive("https://news.example/garlic-cure"), actual.URLKey)
 }
 
 func TestVerdictReadsListsAndValueObjectsAsText(t *testing.T) {
 	actual := requireVerdict(t, node{"claimReviewed": node{"@value": "Claim", "@language": "en"}, "name": []any{"", "Title"}})
-	assertEqual(t, []string{"Claim", "Title"}, []string{actual.ClaimTitle, actual.ReviewTitle})
+	testutil.AssertEqual(t, []string{"Claim", "Title"}, []string{actual.ClaimTitle, actual.ReviewTitle})
 }
 
 func TestSourceWithoutAHeadlineIsTitledByItsSite(t *testing.T) {
-	assertEqual(t, "checker.example", requireVerdict(t, nil).Sources[0].Title)
+	testutil.AssertEqual(t, "checker.example", requireVerdict(t, nil).Sources[0].Title)
 }
 
 func TestCheckedURLComesOnlyFromItemReviewed(t *testing.T) {
@@ -67,7 +68,7 @@ func TestCheckedURLComesOnlyFromItemReviewed(t *testing.T) {
 		"the review":       {node{"url": "https://www.checker.example/reviews/1"}, ""},
 	} {
 		t.Run(name, func(t *testing.T) {
-			assertEqual(t, testCase.expected, requireVerdict(t, node{"itemReviewed": testCase.item}).CheckedURL)
+			testutil.AssertEqual(t, testCase.expected, requireVerdict(t, node{"itemReviewed": testCase.item}).CheckedURL)
 		})
 	}
 }
@@ -87,7 +88,7 @@ func TestVerdictCreditsItsPublisher(t *testing.T) {
 		"no author":    {nil, model.Publisher{Name: "checker.example", URL: siteURL}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			assertEqual(t, &testCase.expected, requireVerdict(t, testCase.overrides).Publisher)
+			testutil.AssertEqual(t, &testCase.expected, requireVerdict(t, testCase.overrides).Publisher)
 		})
 	}
 }
@@ -96,8 +97,8 @@ func TestOwnVerdictCreditsNoPublisher(t *testing.T) {
 	options := testOptions
 	options.IsOwn = true
 	actual, err := convertReview(t, node{"author": "Checker"}, options)
-	requireNoError(t, err)
-	assertEqual(t, nil, actual.Publisher)
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, nil, actual.Publisher)
 }
 
 func TestVerdictKeepsItsDate(t *testing.T) {
@@ -114,13 +115,13 @@ func TestVerdictKeepsItsDate(t *testing.T) {
 		"Fri, 31 May 2024 08:00:00 GMT":    "2024-05-31T08:00:00Z",
 	} {
 		t.Run(text, func(t *testing.T) {
-			assertEqual(t, expected, requireVerdict(t, node{"datePublished": text}).PublishedAt.Format(time.RFC3339))
+			testutil.AssertEqual(t, expected, requireVerdict(t, node{"datePublished": text}).PublishedAt.Format(time.RFC3339))
 		})
 	}
 }
 
 func TestVerdictOfTodayIsNotDatedAfterNow(t *testing.T) {
-	assertEqual(t, testOptions.Now, requireVerdict(t, node{"datePublished": "2026-06-01"}).PublishedAt)
+	testutil.AssertEqual(t, testOptions.Now, requireVerdict(t, node{"datePublished": "2026-06-01"}).PublishedAt)
 }
 
 func TestBadRecordNamesItsCause(t *testing.T) {
@@ -139,16 +140,16 @@ func TestBadRecordNamesItsCause(t *testing.T) {
 	} {
 		t.Run(expected, func(t *testing.T) {
 			_, err := convertReview(t, overrides, testOptions)
-			assertEqual(t, expected, fmt.Sprint(err))
+			testutil.AssertEqual(t, expected, fmt.Sprint(err))
 		})
 	}
 }
 
 func TestImportKeyIgnoresSchemeSpacingAndOtherProperties(t *testing.T) {
 	actual := requireVerdict(t, node{"url": "http://WWW.checker.example/reviews/1", "claimReviewed": "Claim\n 1", "reviewRating": "True"})
-	assertEqual(t, requireVerdict(t, nil).ImportKey, actual.ImportKey)
+	testutil.AssertEqual(t, requireVerdict(t, nil).ImportKey, actual.ImportKey)
 }
 
 func TestImportKeyKeepsStoredKeysValid(t *testing.T) {
-	assertEqual(t, "418bb119155c92557c1dd4c8daf50a55", requireVerdict(t, nil).ImportKey)
+	testutil.AssertEqual(t, "418bb119155c92557c1dd4c8daf50a55", requireVerdict(t, nil).ImportKey)
 }

@@ -8,12 +8,13 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store/storetest"
+	"lakmus/server/internal/testutil"
 )
 
 func getXML[T any](t *testing.T, handler http.Handler, target string) T {
 	t.Helper()
 	var document T
-	requireNoError(t, xml.Unmarshal(getResponse(t, handler, target, http.StatusOK).Body.Bytes(), &document))
+	testutil.RequireNoError(t, xml.Unmarshal(getResponse(t, handler, target, http.StatusOK).Body.Bytes(), &document))
 	return document
 }
 
@@ -24,7 +25,7 @@ func getFeed(t *testing.T, verdicts ...model.Verdict) atomFeed {
 
 func TestFeedDescribesEachListedVerdict(t *testing.T) {
 	verdict := storetest.NewVerdict()
-	assertEqual(t, []atomEntry{{
+	testutil.AssertEqual(t, []atomEntry{{
 		ID:        "urn:uuid:" + verdict.ID.String(),
 		Title:     "False: Żółć leczy grypę",
 		Link:      atomLink{"alternate", testPublicURL + "/verdict/" + verdict.ID.String()},
@@ -39,22 +40,22 @@ func TestFeedDescribesEachListedVerdict(t *testing.T) {
 func TestFeedIsUpdatedByACorrectionOfAnOlderVerdict(t *testing.T) {
 	verdicts := newVerdicts(2)
 	verdicts[1].UpdatedAt = storetest.BaseTime.Add(time.Hour)
-	assertEqual(t, verdicts[1].UpdatedAt.Format(time.RFC3339), getFeed(t, verdicts...).Updated)
+	testutil.AssertEqual(t, verdicts[1].UpdatedAt.Format(time.RFC3339), getFeed(t, verdicts...).Updated)
 }
 
 func TestFeedCreditsAnotherPublisher(t *testing.T) {
-	assertEqual(t, atomPerson{"Checker", "https://checker.example"}, getFeed(t, newImportedVerdict()).Entries[0].Author)
+	testutil.AssertEqual(t, atomPerson{"Checker", "https://checker.example"}, getFeed(t, newImportedVerdict()).Entries[0].Author)
 }
 
 func TestMarkupStaysTextInTheFeed(t *testing.T) {
 	verdict := storetest.NewVerdict()
 	verdict.ClaimTitle, verdict.Body = markupText, markupText
 	entry := getFeed(t, verdict).Entries[0]
-	assertEqual(t, []string{"False: " + markupText, markupText}, []string{entry.Title, entry.Summary})
+	testutil.AssertEqual(t, []string{"False: " + markupText, markupText}, []string{entry.Title, entry.Summary})
 }
 
 func TestControlCharacterLeavesTheFeedWellFormed(t *testing.T) {
 	verdict := storetest.NewVerdict()
 	verdict.ClaimTitle = "a\x01b"
-	assertEqual(t, "False: a\uFFFDb", getFeed(t, verdict).Entries[0].Title)
+	testutil.AssertEqual(t, "False: a\uFFFDb", getFeed(t, verdict).Entries[0].Title)
 }

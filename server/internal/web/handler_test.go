@@ -12,23 +12,24 @@ import (
 	"lakmus/server/internal/locale"
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/postgres/postgrestest"
+	"lakmus/server/internal/testutil"
 )
 
 func TestPagesAllowNoScriptAndNoOtherOrigin(t *testing.T) {
 	handler := newTestHandler(t)
 	for target, status := range map[string]int{"/": http.StatusOK, "/missing": http.StatusNotFound} {
 		actual := getResponse(t, handler, target, status).Header().Get("Content-Security-Policy")
-		assertEqual(t, "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; "+
+		testutil.AssertEqual(t, "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; "+
 			"base-uri 'none'; form-action 'none'; frame-ancestors 'none'", actual)
 	}
 }
 
 func TestPagesAreRevalidated(t *testing.T) {
-	assertEqual(t, "no-cache", getResponse(t, newTestHandler(t), "/", http.StatusOK).Header().Get("Cache-Control"))
+	testutil.AssertEqual(t, "no-cache", getResponse(t, newTestHandler(t), "/", http.StatusOK).Header().Get("Cache-Control"))
 }
 
 func TestPagesAnswerHeadRequests(t *testing.T) {
-	assertEqual(t, http.StatusOK, sendRequest(newHandlerWith(Options{}), httptest.NewRequest(http.MethodHead, "/privacy/", nil)).Code)
+	testutil.AssertEqual(t, http.StatusOK, sendRequest(newHandlerWith(Options{}), httptest.NewRequest(http.MethodHead, "/privacy/", nil)).Code)
 }
 
 func TestPagesAreUnavailableWhileTheDatabaseIsDown(t *testing.T) {
@@ -37,7 +38,7 @@ func TestPagesAreUnavailableWhileTheDatabaseIsDown(t *testing.T) {
 	handler := newHandlerWith(Options{Store: database})
 	for _, target := range []string{"/?category=health", buildVerdictPath(uuid.New()), "/feed.xml", "/sitemap.xml", "/sitemaps/1.xml"} {
 		document := getDocument(t, handler, target, http.StatusServiceUnavailable)
-		assertEqual(t, target, getAttribute(document, `a:contains("Try again")`, "href"))
+		testutil.AssertEqual(t, target, getAttribute(document, `a:contains("Try again")`, "href"))
 	}
 }
 
@@ -47,7 +48,7 @@ func TestNotFoundPageNeverLinksToAnotherHost(t *testing.T) {
 		"/%5Cother.example/": "/%5Cother.example?lang=pl",
 	} {
 		document := getDocument(t, newHandlerWith(Options{}), testPublicURL+path, http.StatusNotFound)
-		assertEqual(t, expected, getAttribute(document, `a[hreflang="pl"]`, "href"))
+		testutil.AssertEqual(t, expected, getAttribute(document, `a[hreflang="pl"]`, "href"))
 	}
 }
 
@@ -55,14 +56,14 @@ func TestPrivacyPageNamesTheConfiguredContact(t *testing.T) {
 	handler := newHandlerWith(Options{ContactEmail: "privacy@lakmus.example"})
 	for _, language := range languages {
 		document := getDocument(t, handler, "/privacy?lang="+string(language), http.StatusOK)
-		assertEqual(t, "mailto:privacy@lakmus.example", getAttribute(document, "article a", "href"))
+		testutil.AssertEqual(t, "mailto:privacy@lakmus.example", getAttribute(document, "article a", "href"))
 	}
 }
 
 func TestAssetIsImmutableOnlyUnderItsDigest(t *testing.T) {
 	handler := newHandlerWith(Options{})
 	for target, expected := range map[string]bool{buildAssetPath("site.css"): true, "/assets/site.css?v=other": false} {
-		assertEqual(t, expected, strings.Contains(getResponse(t, handler, target, http.StatusOK).Header().Get("Cache-Control"), "immutable"))
+		testutil.AssertEqual(t, expected, strings.Contains(getResponse(t, handler, target, http.StatusOK).Header().Get("Cache-Control"), "immutable"))
 	}
 }
 
@@ -92,15 +93,15 @@ func TestWellKnownFilesNameTheConfiguredApps(t *testing.T) {
 		AndroidPackageName:             "example.lakmus",
 		AndroidCertificateFingerprints: []string{"AB:CD"},
 	}})
-	assertEqual(t, `{"applinks":{"details":[{"appIDs":["TEAM123456.example.lakmus"],"components":[{"/":"/verdict/*"}]}]}}`,
+	testutil.AssertEqual(t, `{"applinks":{"details":[{"appIDs":["TEAM123456.example.lakmus"],"components":[{"/":"/verdict/*"}]}]}}`,
 		getResponse(t, handler, "/.well-known/apple-app-site-association", http.StatusOK).Body.String())
-	assertEqual(t, `[{"relation":["delegate_permission/common.handle_all_urls"],`+
+	testutil.AssertEqual(t, `[{"relation":["delegate_permission/common.handle_all_urls"],`+
 		`"target":{"namespace":"android_app","package_name":"example.lakmus","sha256_cert_fingerprints":["AB:CD"]}}]`,
 		getResponse(t, handler, "/.well-known/assetlinks.json", http.StatusOK).Body.String())
 }
 
 func TestWellKnownFilesNameNoAppWithoutConfiguration(t *testing.T) {
 	handler := newHandlerWith(Options{})
-	assertEqual(t, `{"applinks":{"details":[]}}`, getResponse(t, handler, "/.well-known/apple-app-site-association", http.StatusOK).Body.String())
-	assertEqual(t, `[]`, getResponse(t, handler, "/.well-known/assetlinks.json", http.StatusOK).Body.String())
+	testutil.AssertEqual(t, `{"applinks":{"details":[]}}`, getResponse(t, handler, "/.well-known/apple-app-site-association", http.StatusOK).Body.String())
+	testutil.AssertEqual(t, `[]`, getResponse(t, handler, "/.well-known/assetlinks.json", http.StatusOK).Body.String())
 }

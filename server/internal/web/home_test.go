@@ -7,26 +7,27 @@ import (
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/model"
+	"lakmus/server/internal/testutil"
 )
 
 func TestHomeListsTheLatestVerdictsWithTheirRatings(t *testing.T) {
 	verdicts := newVerdicts(2)
 	verdicts[1].Value = model.RatingMostlyTrue
 	document := getDocument(t, newTestHandler(t, verdicts[1], verdicts[0], newRetractedVerdict()), "/", http.StatusOK)
-	assertEqual(t, []string{"False", "Claim 0", "Mostly true", "Claim 1"}, listTexts(document, ".verdict-card .badge, .card-title"))
+	testutil.AssertEqual(t, []string{"False", "Claim 0", "Mostly true", "Claim 1"}, listTexts(document, ".verdict-card .badge, .card-title"))
 }
 
 func TestHomeFiltersByCategory(t *testing.T) {
 	verdicts := newVerdicts(2)
 	verdicts[1].CategoryID = "climate"
 	document := getDocument(t, newTestHandler(t, verdicts...), "/?category=climate", http.StatusOK)
-	assertEqual(t, []string{"Claim 1"}, listTexts(document, ".card-title"))
-	assertEqual(t, []string{"Climate"}, listTexts(document, ".chips [aria-current]"))
+	testutil.AssertEqual(t, []string{"Claim 1"}, listTexts(document, ".card-title"))
+	testutil.AssertEqual(t, []string{"Climate"}, listTexts(document, ".chips [aria-current]"))
 }
 
 func TestHomeExplainsAnEmptyCategory(t *testing.T) {
 	document := getDocument(t, newTestHandler(t), "/?category=health", http.StatusOK)
-	assertEqual(t, []string{"No verdicts in this category yet."}, listTexts(document, ".empty-state h2"))
+	testutil.AssertEqual(t, []string{"No verdicts in this category yet."}, listTexts(document, ".empty-state h2"))
 }
 
 func TestHomePagesShowEachVerdictOfACategoryOnce(t *testing.T) {
@@ -44,18 +45,18 @@ func TestHomePagesShowEachVerdictOfACategoryOnce(t *testing.T) {
 		actual = append(actual, listTexts(document, ".card-title")...)
 		target = getAttribute(document, `a[rel="next"]`, "href")
 	}
-	assertEqual(t, expected, actual)
-	assertEqual(t, 2, pageCount)
+	testutil.AssertEqual(t, expected, actual)
+	testutil.AssertEqual(t, 2, pageCount)
 }
 
 func TestHomeCreditsAnotherPublisher(t *testing.T) {
 	document := getDocument(t, newTestHandler(t, newImportedVerdict()), "/", http.StatusOK)
-	assertEqual(t, []string{"Health Checked by Checker"}, listTexts(document, ".card-row:last-child"))
+	testutil.AssertEqual(t, []string{"Health Checked by Checker"}, listTexts(document, ".card-row:last-child"))
 }
 
 func TestHomeIsNotFoundForAnUnknownCategoryOrPosition(t *testing.T) {
 	handler := newTestHandler(t)
 	for _, query := range []string{"category=sport", "category=%00%ff", "after=malformed", "after=" + uuid.NewString()} {
-		assertEqual(t, []string{"Page not found"}, listTexts(getDocument(t, handler, "/?"+query, http.StatusNotFound), "h1"))
+		testutil.AssertEqual(t, []string{"Page not found"}, listTexts(getDocument(t, handler, "/?"+query, http.StatusNotFound), "h1"))
 	}
 }

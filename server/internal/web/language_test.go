@@ -7,6 +7,7 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store/storetest"
+	"lakmus/server/internal/testutil"
 )
 
 func TestPageIsInTheReadersLanguage(t *testing.T) {
@@ -24,26 +25,26 @@ func TestPageIsInTheReadersLanguage(t *testing.T) {
 			request := httptest.NewRequest(http.MethodGet, "/privacy"+testCase.query, nil)
 			request.Header.Set("Accept-Language", testCase.acceptLanguage)
 			header := sendRequest(newHandlerWith(Options{}), request).Header()
-			assertEqual(t, testCase.expected, header.Get("Content-Language"))
-			assertEqual(t, "Accept-Language", header.Get("Vary"))
+			testutil.AssertEqual(t, testCase.expected, header.Get("Content-Language"))
+			testutil.AssertEqual(t, "Accept-Language", header.Get("Vary"))
 		})
 	}
 }
 
 func TestLanguageSwitchKeepsThePage(t *testing.T) {
 	document := getDocument(t, newTestHandler(t), "/?category=health&utm_source=mail", http.StatusOK)
-	assertEqual(t, "/?category=health&lang=pl", getAttribute(document, `a[hreflang="pl"]`, "href"))
+	testutil.AssertEqual(t, "/?category=health&lang=pl", getAttribute(document, `a[hreflang="pl"]`, "href"))
 }
 
 func TestLinksKeepAChosenLanguage(t *testing.T) {
 	verdict := storetest.NewVerdict()
 	document := getDocument(t, newTestHandler(t, verdict), "/?lang=pl", http.StatusOK)
-	assertEqual(t, "/verdict/"+verdict.ID.String()+"?lang=pl", getAttribute(document, ".verdict-card", "href"))
-	assertEqual(t, nil, listTexts(document, `a[href^="/"]:not([href*="lang="])`))
+	testutil.AssertEqual(t, "/verdict/"+verdict.ID.String()+"?lang=pl", getAttribute(document, ".verdict-card", "href"))
+	testutil.AssertEqual(t, []string{}, listTexts(document, `a[href^="/"]:not([href*="lang="])`))
 }
 
 func TestReportCountHasPolishPlurals(t *testing.T) {
 	for reportCount, expected := range map[int]string{2: "Pytały 2 osoby", 5: "Pytało 5 osób", 12: "Pytało 12 osób", 22: "Pytały 22 osoby"} {
-		assertEqual(t, expected, describeReportCount(model.LocalePolish, reportCount))
+		testutil.AssertEqual(t, expected, describeReportCount(model.LocalePolish, reportCount))
 	}
 }

@@ -8,6 +8,7 @@ import (
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/store"
 	"lakmus/server/internal/store/storetest"
+	"lakmus/server/internal/testutil"
 )
 
 func TestSitemapsListEveryPageOnce(t *testing.T) {
@@ -28,7 +29,7 @@ func TestSitemapsListEveryPageOnce(t *testing.T) {
 	for _, location := range getXML[sitemapIndex](t, handler, "/sitemap.xml").Sitemaps {
 		actual = append(actual, getXML[sitemap](t, handler, location.URL).Pages...)
 	}
-	assertEqual(t, expected, actual)
+	testutil.AssertEqual(t, expected, actual)
 }
 
 func TestSitemapOutsideTheIndexIsNotFound(t *testing.T) {
@@ -40,5 +41,5 @@ func TestSitemapOutsideTheIndexIsNotFound(t *testing.T) {
 
 func TestRobotsFileNamesTheSitemap(t *testing.T) {
 	body := getResponse(t, newHandlerWith(Options{}), "/robots.txt", http.StatusOK).Body.String()
-	assertEqual(t, true, strings.HasSuffix(body, "\nSitemap: https://lakmus.example/sitemap.xml\n"))
+	testutil.AssertEqual(t, true, strings.HasSuffix(body, "\nSitemap: https://lakmus.example/sitemap.xml\n"))
 }

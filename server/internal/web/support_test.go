@@ -10,13 +10,12 @@ import (
 	"time"
 
 	"github.com/PuerkitoBio/goquery"
-	"github.com/google/go-cmp/cmp"
-	"github.com/google/go-cmp/cmp/cmpopts"
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/postgres/postgrestest"
 	"lakmus/server/internal/store"
 	"lakmus/server/internal/store/storetest"
+	"lakmus/server/internal/testutil"
 )
 
 const (
@@ -34,9 +33,9 @@ func newTestHandler(t *testing.T, verdicts ...model.Verdict) http.Handler {
 			if verdict.Author != nil {
 				author := storetest.NewStaffUser("")
 				author.StaffProfile = *verdict.Author
-				requireNoError(t, transaction.InsertStaffUser(t.Context(), author))
+				testutil.RequireNoError(t, transaction.InsertStaffUser(t.Context(), author))
 			}
-			requireNoError(t, transaction.SaveVerdict(t.Context(), verdict))
+			testutil.RequireNoError(t, transaction.SaveVerdict(t.Context(), verdict))
 		}
 		return nil
 	})
@@ -92,7 +91,7 @@ func getResponse(t *testing.T, handler http.Handler, target string, expectedStat
 func getDocument(t *testing.T, handler http.Handler, target string, expectedStatus int) *goquery.Document {
 	t.Helper()
 	document, err := goquery.NewDocumentFromReader(getResponse(t, handler, target, expectedStatus).Body)
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	return document
 }
 
@@ -110,18 +109,4 @@ func listTexts(document *goquery.Document, selector string) []string {
 
 func getAttribute(document *goquery.Document, selector, name string) string {
 	return document.Find(selector).AttrOr(name, "")
-}
-
-func assertEqual[T any](t *testing.T, expected, actual T) {
-	t.Helper()
-	if difference := cmp.Diff(expected, actual, cmpopts.EquateEmpty()); difference != "" {
-		t.Errorf("mismatch (-expected +actual):\n%s", difference)
-	}
-}
-
-func requireNoError(t *testing.T, err error) {
-	t.Helper()
-	if err != nil {
-		t.Fatal(err)
-	}
 }

@@ -13,6 +13,7 @@ import (
 	"lakmus/server/internal/locale"
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store/storetest"
+	"lakmus/server/internal/testutil"
 )
 
 const structuredDataSelector = `script[type="application/ld+json"]`
@@ -20,7 +21,7 @@ const structuredDataSelector = `script[type="application/ld+json"]`
 func decodeClaimReview(t *testing.T, document *goquery.Document) claimReview {
 	t.Helper()
 	var review claimReview
-	requireNoError(t, json.Unmarshal([]byte(document.Find(structuredDataSelector).Text()), &review))
+	testutil.RequireNoError(t, json.Unmarshal([]byte(document.Find(structuredDataSelector).Text()), &review))
 	return review
 }
 
@@ -38,19 +39,19 @@ func TestVerdictPageShowsTheWholeVerdict(t *testing.T) {
 		".prose p":    {"No study shows it.", "Influenza is a viral infection."},
 		".link-row":   {"news.example Checked publication", `The "flu" <fact sheet> health.example`},
 	} {
-		assertEqual(t, expected, listTexts(document, selector))
+		testutil.AssertEqual(t, expected, listTexts(document, selector))
 	}
 }
 
 func TestVerdictPageLinksToTheApp(t *testing.T) {
 	verdict := storetest.NewVerdict()
 	actual := getAttribute(getVerdictDocument(t, verdict), `a:contains("Open in app")`, "href")
-	assertEqual(t, "lakmus://verdict/"+verdict.ID.String(), actual)
+	testutil.AssertEqual(t, "lakmus://verdict/"+verdict.ID.String(), actual)
 }
 
 func TestVerdictPageDoesNotEndorseTheCheckedPublication(t *testing.T) {
 	actual := getAttribute(getVerdictDocument(t, storetest.NewVerdict()), `a[href="https://news.example/article"]`, "rel")
-	assertEqual(t, "nofollow noreferrer ugc", actual)
+	testutil.AssertEqual(t, "nofollow noreferrer ugc", actual)
 }
 
 func TestLinkPreviewCarriesEachRating(t *testing.T) {
@@ -63,16 +64,16 @@ func TestLinkPreviewCarriesEachRating(t *testing.T) {
 		for _, verdict := range verdicts {
 			document := getDocument(t, handler, buildVerdictPath(verdict.ID)+"?lang="+string(language), http.StatusOK)
 			expectedTitle := locale.DescribeRating(language, verdict.Value).Label + ": " + verdict.ClaimTitle
-			assertEqual(t, expectedTitle, getAttribute(document, `meta[property="og:title"]`, "content"))
+			testutil.AssertEqual(t, expectedTitle, getAttribute(document, `meta[property="og:title"]`, "content"))
 			image := getResponse(t, handler, getAttribute(document, `meta[property="og:image"]`, "content"), http.StatusOK)
-			assertEqual(t, "image/png", image.Header().Get("Content-Type"))
+			testutil.AssertEqual(t, "image/png", image.Header().Get("Content-Type"))
 		}
 	}
 }
 
 func TestVerdictPageHasClaimReviewMarkup(t *testing.T) {
 	verdict := storetest.NewVerdict()
-	assertEqual(t, claimReview{
+	testutil.AssertEqual(t, claimReview{
 		Context:       "https://schema.org",
 		Type:          "ClaimReview",
 		URL:           testPublicURL + "/verdict/" + verdict.ID.String(),
@@ -88,14 +89,14 @@ func TestUnverifiableIsOnNoScale(t *testing.T) {
 	verdict := storetest.NewVerdict()
 	verdict.Value = model.RatingUnverifiable
 	document := getVerdictDocument(t, verdict)
-	assertEqual(t, nil, listTexts(document, ".is-current"))
-	assertEqual(t, schemaRating{Type: "Rating", AlternateName: "Unverifiable"}, decodeClaimReview(t, document).ReviewRating)
+	testutil.AssertEqual(t, []string{}, listTexts(document, ".is-current"))
+	testutil.AssertEqual(t, schemaRating{Type: "Rating", AlternateName: "Unverifiable"}, decodeClaimReview(t, document).ReviewRating)
 }
 
 func TestLongClaimHasItsRatingAboveIt(t *testing.T) {
 	verdict := storetest.NewVerdict()
 	verdict.ClaimTitle = strings.Repeat("ż", model.MaxClaimTitleLength)
-	assertEqual(t, []string{"False"}, listTexts(getVerdictDocument(t, verdict), "article header .badge"))
+	testutil.AssertEqual(t, []string{"False"}, listTexts(getVerdictDocument(t, verdict), "article header .badge"))
 }
 
 func TestVerdictPageShowsCorrectionsWithTheirDates(t *testing.T) {
@@ -105,40 +106,40 @@ func TestVerdictPageShowsCorrectionsWithTheirDates(t *testing.T) {
 		{Note: "Added a source.", CreatedAt: time.Date(2026, time.April, 2, 12, 0, 0, 0, time.UTC)},
 	}
 	document := getVerdictDocument(t, verdict)
-	assertEqual(t, []string{"1 March 2026 Fixed a date.", "2 April 2026 Added a source."}, listTexts(document, "#corrections li"))
-	assertEqual(t, []string{"Corrected 2 April 2026"}, listTexts(document, `a[href="#corrections"]`))
+	testutil.AssertEqual(t, []string{"1 March 2026 Fixed a date.", "2 April 2026 Added a source."}, listTexts(document, "#corrections li"))
+	testutil.AssertEqual(t, []string{"Corrected 2 April 2026"}, listTexts(document, `a[href="#corrections"]`))
 }
 
 func TestRetractionReplacesTheRatingEverywhere(t *testing.T) {
 	document := getVerdictDocument(t, newRetractedVerdict())
-	assertEqual(t, []string{"Retracted", "The study was withdrawn."}, listTexts(document, ".rating h2, .rating .multiline"))
-	assertEqual(t, nil, listTexts(document, structuredDataSelector))
-	assertEqual(t, "noindex", getAttribute(document, `meta[name="robots"]`, "content"))
+	testutil.AssertEqual(t, []string{"Retracted", "The study was withdrawn."}, listTexts(document, ".rating h2, .rating .multiline"))
+	testutil.AssertEqual(t, []string{}, listTexts(document, structuredDataSelector))
+	testutil.AssertEqual(t, "noindex", getAttribute(document, `meta[name="robots"]`, "content"))
 	markup, err := document.Html()
-	requireNoError(t, err)
-	assertEqual(t, false, strings.Contains(strings.ToLower(markup), "false"))
+	testutil.RequireNoError(t, err)
+	testutil.AssertEqual(t, false, strings.Contains(strings.ToLower(markup), "false"))
 }
 
 func TestImportedVerdictCreditsItsPublisher(t *testing.T) {
 	document := getVerdictDocument(t, newImportedVerdict())
-	assertEqual(t, []string{"Checked by Checker"}, listTexts(document, `.byline a[href="https://checker.example"]`))
-	assertEqual(t, "Checked by Checker. Reliable sources contradict this claim.",
+	testutil.AssertEqual(t, []string{"Checked by Checker"}, listTexts(document, `.byline a[href="https://checker.example"]`))
+	testutil.AssertEqual(t, "Checked by Checker. Reliable sources contradict this claim.",
 		getAttribute(document, `meta[property="og:description"]`, "content"))
 	review := decodeClaimReview(t, document)
-	assertEqual(t, schemaThing{Type: "Organization", Name: "Checker", URL: "https://checker.example"}, review.Author)
-	assertEqual(t, "https://checker.example/bile", review.URL)
+	testutil.AssertEqual(t, schemaThing{Type: "Organization", Name: "Checker", URL: "https://checker.example"}, review.Author)
+	testutil.AssertEqual(t, "https://checker.example/bile", review.URL)
 }
 
 func TestVerdictPageHidesEmptySections(t *testing.T) {
 	actual := listTexts(getVerdictDocument(t, newImportedVerdict()), "article h1, article h2")
-	assertEqual(t, []string{"Żółć leczy grypę", "Verdict: False", "Sources"}, actual)
+	testutil.AssertEqual(t, []string{"Żółć leczy grypę", "Verdict: False", "Sources"}, actual)
 }
 
 func TestVerdictPageSuggestsOtherVerdictsOfItsCategory(t *testing.T) {
 	verdicts := newVerdicts(6)
 	verdicts[2].CategoryID = "climate"
 	document := getDocument(t, newTestHandler(t, verdicts...), buildVerdictPath(verdicts[1].ID), http.StatusOK)
-	assertEqual(t, []string{"Claim 0", "Claim 3", "Claim 4"}, listTexts(document, ".card-title"))
+	testutil.AssertEqual(t, []string{"Claim 0", "Claim 3", "Claim 4"}, listTexts(document, ".card-title"))
 }
 
 func TestVerdictPageIsNotFoundUnlessPublished(t *testing.T) {
@@ -146,7 +147,7 @@ func TestVerdictPageIsNotFoundUnlessPublished(t *testing.T) {
 	draft.State, draft.PublishedAt = model.StateDraft, time.Time{}
 	handler := newTestHandler(t, draft)
 	for _, id := range []string{draft.ID.String(), uuid.NewString(), "malformed", "%00%ff"} {
-		assertEqual(t, []string{"Verdict not found"}, listTexts(getDocument(t, handler, "/verdict/"+id, http.StatusNotFound), "h1"))
+		testutil.AssertEqual(t, []string{"Verdict not found"}, listTexts(getDocument(t, handler, "/verdict/"+id, http.StatusNotFound), "h1"))
 	}
 }
 
@@ -168,9 +169,9 @@ func TestMarkupInAnyFieldStaysText(t *testing.T) {
 		buildVerdictPath(retracted.ID): {".rating .multiline", ".byline strong", ".card-title"},
 	} {
 		document := getDocument(t, handler, target, http.StatusOK)
-		assertEqual(t, 0, document.Find("[onerror]").Length())
+		testutil.AssertEqual(t, 0, document.Find("[onerror]").Length())
 		for _, selector := range selectors {
-			assertEqual(t, []string{markupText}, listTexts(document, selector))
+			testutil.AssertEqual(t, []string{markupText}, listTexts(document, selector))
 		}
 	}
 }
@@ -179,6 +180,6 @@ func TestMarkupStaysTextInStructuredDataAndPreviewTags(t *testing.T) {
 	verdict := storetest.NewVerdict()
 	verdict.ClaimTitle = markupText
 	document := getVerdictDocument(t, verdict)
-	assertEqual(t, markupText, decodeClaimReview(t, document).ClaimReviewed)
-	assertEqual(t, "False: "+markupText, getAttribute(document, `meta[property="og:title"]`, "content"))
+	testutil.AssertEqual(t, markupText, decodeClaimReview(t, document).ClaimReviewed)
+	testutil.AssertEqual(t, "False: "+markupText, getAttribute(document, `meta[property="og:title"]`, "content"))
 }

@@ -8,8 +8,6 @@ import (
 	"testing"
 	"time"
 
-	"lakmus/server/internal/testutil"
-
 	"github.com/google/uuid"
 
 	"lakmus/server/internal/apptest"
@@ -18,6 +16,7 @@ import (
 	"lakmus/server/internal/report"
 	"lakmus/server/internal/review"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 const (

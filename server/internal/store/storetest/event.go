@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 // eventTimeout only bounds a failing test.
@@ -40,7 +41,7 @@ func (l *Listener) ExpectEvents(expected ...store.Event) {
 			l.t.Fatalf("expected the events %v, actual %v after %s", expected, actual, eventTimeout)
 		}
 	}
-	assertEqual(l.t, expected, actual)
+	testutil.AssertEqual(l.t, expected, actual)
 }
 
 // Notify commits a transaction that has only the event.
@@ -74,7 +75,7 @@ var eventContract = contract{
 		listener := connectListener(t, db)
 
 		err := db.RunInTransaction(t.Context(), func(tx store.Transaction) error {
-			requireNoError(t, tx.Notify(t.Context(), store.EventMailDue))
+			testutil.RequireNoError(t, tx.Notify(t.Context(), store.EventMailDue))
 			return errRollback
 		})
 		Notify(t, db, store.EventQueueChanged)

@@ -12,6 +12,7 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 // lockWaitDuration is how long a test holds a transaction open while another one reaches its lock.
@@ -52,7 +53,7 @@ var lockContract = contract{
 		actual, err := runAfterWaiting(t, db, func(tx store.Transaction) error {
 			return errors.Join(tx.LockDevice(t.Context(), report.DeviceID), tx.InsertReport(t.Context(), report, nil))
 		}, func(tx store.Transaction) (int, error) {
-			requireNoError(t, tx.LockDevice(t.Context(), report.DeviceID))
+			testutil.RequireNoError(t, tx.LockDevice(t.Context(), report.DeviceID))
 			return tx.CountDeviceReports(t.Context(), report.DeviceID, addMinutes(-1))
 		})
 
@@ -91,7 +92,7 @@ var lockContract = contract{
 			return errors.Join(err, tx.UpdateReports(t.Context(), idLists[index%2], first.ReviewState, BaseTime))
 		})
 
-		requireNoError(t, err)
+		testutil.RequireNoError(t, err)
 	},
 
 	"LockAssignedReportsWaitsAndThenOmitsClosedReport": func(t *testing.T, db store.Store) {

@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 const (
@@ -19,7 +20,7 @@ func readAllPages[T any](t *testing.T, listPage func(after *store.Cursor) ([]T, 
 	var after *store.Cursor
 	for range maxPageCount {
 		page, err := listPage(after)
-		requireNoError(t, err)
+		testutil.RequireNoError(t, err)
 		if len(page) > pageSize {
 			t.Fatalf("expected at most %d rows in a page, actual %d", pageSize, len(page))
 		}

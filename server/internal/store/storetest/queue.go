@@ -5,6 +5,7 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 func newQueueRow(report model.Report, reportCount int) model.QueueRow {
@@ -71,7 +72,7 @@ var queueContract = contract{
 			return store.Cursor{Count: row.ReportCount, Time: row.Report.CreatedAt, ID: row.Report.ID}
 		})
 
-		assertEqual(t, expected, actual)
+		testutil.AssertEqual(t, expected, actual)
 	},
 
 	"ListOpenQueueHasFirstImageAsThumbnail": func(t *testing.T, db store.Store) {
@@ -100,7 +101,7 @@ var queueContract = contract{
 			return store.Cursor{Time: row.Report.UpdatedAt, ID: row.Report.ID}
 		})
 
-		assertEqual(t, expected, actual)
+		testutil.AssertEqual(t, expected, actual)
 	},
 
 	"ListClosedQueueHasFirstImageAsThumbnail": func(t *testing.T, db store.Store) {
@@ -135,7 +136,7 @@ var queueContract = contract{
 			return store.Cursor{Time: duplicate.CreatedAt, ID: duplicate.ID}
 		})
 
-		assertEqual(t, expected, actual)
+		testutil.AssertEqual(t, expected, actual)
 	},
 
 	"ListDuplicatesHasNoneForReportWithoutKey": func(t *testing.T, db store.Store) {

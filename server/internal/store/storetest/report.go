@@ -8,6 +8,7 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 // zonedTime is BaseTime in another time zone, with nanoseconds that a store drops.
@@ -17,8 +18,8 @@ var zonedTime = BaseTime.Add(999 * time.Nanosecond).In(time.FixedZone("CEST", 2*
 func assertBaseTime(t *testing.T, actualTimes ...time.Time) {
 	t.Helper()
 	for _, actual := range actualTimes {
-		assertEqual(t, BaseTime.String(), actual.String())
-		assertEqual(t, "UTC", actual.Location().String())
+		testutil.AssertEqual(t, BaseTime.String(), actual.String())
+		testutil.AssertEqual(t, "UTC", actual.Location().String())
 	}
 }
 
@@ -48,7 +49,7 @@ var reportContract = contract{
 
 		actual, err := db.GetReport(t.Context(), report.ID)
 
-		requireNoError(t, err)
+		testutil.RequireNoError(t, err)
 		assertBaseTime(t, actual.CreatedAt, actual.UpdatedAt)
 	},
 

@@ -9,6 +9,7 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 // changePoller follows ListVerdictChanges as a search index does.
@@ -22,7 +23,7 @@ type changePoller struct {
 func (p *changePoller) pollIDs(limit int) []uuid.UUID {
 	p.t.Helper()
 	changes, err := p.db.ListVerdictChanges(p.t.Context(), p.lastRevision, limit)
-	requireNoError(p.t, err)
+	testutil.RequireNoError(p.t, err)
 	ids := []uuid.UUID{}
 	for _, change := range changes {
 		if change.Revision <= p.lastRevision {
@@ -64,7 +65,7 @@ var revisionContract = contract{
 
 		actual := [][]uuid.UUID{poller.pollIDs(2), poller.pollIDs(2), poller.pollIDs(2)}
 
-		assertEqual(t, [][]uuid.UUID{{first.ID, second.ID}, {third.ID}, {}}, actual)
+		testutil.AssertEqual(t, [][]uuid.UUID{{first.ID, second.ID}, {third.ID}, {}}, actual)
 	},
 
 	"ListVerdictChangesListsVerdictAgainAfterSave": func(t *testing.T, db store.Store) {
@@ -75,7 +76,7 @@ var revisionContract = contract{
 
 		saveVerdicts(t, db, retractVerdict(verdict))
 
-		assertEqual(t, []uuid.UUID{verdict.ID}, poller.pollIDs(10))
+		testutil.AssertEqual(t, []uuid.UUID{verdict.ID}, poller.pollIDs(10))
 	},
 
 	"LargeImportGivesEachVerdictARevision": func(t *testing.T, db store.Store) {
@@ -87,9 +88,9 @@ var revisionContract = contract{
 		}
 		poller := changePoller{t: t, db: db}
 
-		assertEqual(t, len(verdicts), importVerdicts(t, db, verdicts...))
+		testutil.AssertEqual(t, len(verdicts), importVerdicts(t, db, verdicts...))
 
-		assertEqual(t, expected, poller.pollIDs(len(verdicts)))
+		testutil.AssertEqual(t, expected, poller.pollIDs(len(verdicts)))
 	},
 
 	"LaterRevisionWaitsForEarlierOne": func(t *testing.T, db store.Store) {

@@ -7,6 +7,7 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 const signInWindowMinutes = 15
@@ -23,7 +24,7 @@ func selectStoredSessions(t *testing.T, db store.Store, sessionIDs ...uuid.UUID)
 	t.Helper()
 	for _, sessionID := range sessionIDs {
 		if _, err := db.GetSessionUser(t.Context(), sessionID); !model.HasCode(err, model.CodeNotFound) {
-			requireNoError(t, err)
+			testutil.RequireNoError(t, err)
 			storedIDs = append(storedIDs, sessionID)
 		}
 	}
@@ -36,7 +37,7 @@ func incrementAttempts(t *testing.T, db store.Store, emailDigest string, minutes
 	count, err := writeAndReturn(t, db, func(tx store.Transaction) (int, error) {
 		return tx.IncrementSignInAttempts(t.Context(), []byte(emailDigest), addMinutes(minutes), addMinutes(minutes+signInWindowMinutes))
 	})
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	return count
 }
 
@@ -56,7 +57,7 @@ var sessionContract = contract{
 
 		Write(t, db, func(tx store.Transaction) error { return tx.DeleteSession(t.Context(), deleted) })
 
-		assertEqual(t, []uuid.UUID{kept}, selectStoredSessions(t, db, deleted, kept))
+		testutil.AssertEqual(t, []uuid.UUID{kept}, selectStoredSessions(t, db, deleted, kept))
 	},
 
 	"DeleteUserSessionsKeepsNamedSession": func(t *testing.T, db store.Store) {
@@ -65,7 +66,7 @@ var sessionContract = contract{
 
 		Write(t, db, func(tx store.Transaction) error { return tx.DeleteUserSessions(t.Context(), user.ID, kept) })
 
-		assertEqual(t, []uuid.UUID{kept}, selectStoredSessions(t, db, deleted, kept))
+		testutil.AssertEqual(t, []uuid.UUID{kept}, selectStoredSessions(t, db, deleted, kept))
 	},
 
 	"DeleteUserSessionsKeepsSessionsOfOtherUsers": func(t *testing.T, db store.Store) {
@@ -74,7 +75,7 @@ var sessionContract = contract{
 
 		Write(t, db, func(tx store.Transaction) error { return tx.DeleteUserSessions(t.Context(), user.ID, uuid.Nil) })
 
-		assertEqual(t, []uuid.UUID{kept}, selectStoredSessions(t, db, deleted, kept))
+		testutil.AssertEqual(t, []uuid.UUID{kept}, selectStoredSessions(t, db, deleted, kept))
 	},
 
 	"DeleteExpiredSessionsDeletesUpToNow": func(t *testing.T, db store.Store) {
@@ -83,13 +84,13 @@ var sessionContract = contract{
 
 		Write(t, db, func(tx store.Transaction) error { return tx.DeleteExpiredSessions(t.Context(), BaseTime) })
 
-		assertEqual(t, []uuid.UUID{kept}, selectStoredSessions(t, db, deleted, kept))
+		testutil.AssertEqual(t, []uuid.UUID{kept}, selectStoredSessions(t, db, deleted, kept))
 	},
 
 	"IncrementSignInAttemptsCountsEachDigestSeparately": func(t *testing.T, db store.Store) {
 		actual := []int{incrementAttempts(t, db, "a", 0), incrementAttempts(t, db, "a", 1), incrementAttempts(t, db, "b", 2)}
 
-		assertEqual(t, []int{1, 2, 1}, actual)
+		testutil.AssertEqual(t, []int{1, 2, 1}, actual)
 	},
 
 	"IncrementSignInAttemptsRestartsAtExpiryOfFirstAttempt": func(t *testing.T, db store.Store) {
@@ -98,7 +99,7 @@ var sessionContract = contract{
 			actual = append(actual, incrementAttempts(t, db, "a", minutes))
 		}
 
-		assertEqual(t, []int{1, 2, 1, 2}, actual)
+		testutil.AssertEqual(t, []int{1, 2, 1, 2}, actual)
 	},
 
 	"DeleteSignInAttemptsRestartsOneCounter": func(t *testing.T, db store.Store) {
@@ -107,7 +108,7 @@ var sessionContract = contract{
 
 		Write(t, db, func(tx store.Transaction) error { return tx.DeleteSignInAttempts(t.Context(), []byte("deleted")) })
 
-		assertEqual(t, []int{1, 2}, []int{incrementAttempts(t, db, "deleted", 1), incrementAttempts(t, db, "kept", 1)})
+		testutil.AssertEqual(t, []int{1, 2}, []int{incrementAttempts(t, db, "deleted", 1), incrementAttempts(t, db, "kept", 1)})
 	},
 
 	"DeleteExpiredSignInAttemptsDeletesUpToNow": func(t *testing.T, db store.Store) {
@@ -119,6 +120,6 @@ var sessionContract = contract{
 		})
 
 		// An attempt before both expiries restarts only a counter that was deleted.
-		assertEqual(t, []int{1, 2}, []int{incrementAttempts(t, db, "deleted", 2), incrementAttempts(t, db, "kept", 2)})
+		testutil.AssertEqual(t, []int{1, 2}, []int{incrementAttempts(t, db, "deleted", 2), incrementAttempts(t, db, "kept", 2)})
 	},
 }

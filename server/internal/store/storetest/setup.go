@@ -9,6 +9,7 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 // newID returns ids that sort as their numbers do.
@@ -132,6 +133,6 @@ func importVerdicts(t *testing.T, db store.Store, verdicts ...model.Verdict) (in
 	insertedCount, err := writeAndReturn(t, db, func(tx store.Transaction) (int, error) {
 		return tx.InsertImportedVerdicts(t.Context(), verdicts)
 	})
-	requireNoError(t, err)
+	testutil.RequireNoError(t, err)
 	return insertedCount
 }

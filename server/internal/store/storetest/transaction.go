@@ -7,20 +7,21 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 var errRollback = errors.New("rollback requested by the test")
 
 var transactionContract = contract{
 	"PingSucceeds": func(t *testing.T, db store.Store) {
-		requireNoError(t, db.Ping(t.Context()))
+		testutil.RequireNoError(t, db.Ping(t.Context()))
 	},
 
 	"TransactionReadsItsOwnWrites": func(t *testing.T, db store.Store) {
 		expected := NewReport()
 
 		actual, err := writeAndReturn(t, db, func(tx store.Transaction) (model.Report, error) {
-			requireNoError(t, tx.InsertReport(t.Context(), expected, nil))
+			testutil.RequireNoError(t, tx.InsertReport(t.Context(), expected, nil))
 			return tx.GetReport(t.Context(), expected.ID)
 		})
 
@@ -41,7 +42,7 @@ var transactionContract = contract{
 		saveVerdicts(t, db, expected)
 
 		err := db.RunInTransaction(t.Context(), func(tx store.Transaction) error {
-			requireNoError(t, tx.SaveVerdict(t.Context(), retractVerdict(expected)))
+			testutil.RequireNoError(t, tx.SaveVerdict(t.Context(), retractVerdict(expected)))
 			return errRollback
 		})
 
@@ -68,22 +69,22 @@ var transactionContract = contract{
 		report := NewReport()
 
 		func() {
-			defer func() { assertEqual[any](t, "test panic", recover()) }()
+			defer func() { testutil.AssertEqual[any](t, "test panic", recover()) }()
 			Write(t, db, func(tx store.Transaction) error {
-				requireNoError(t, tx.InsertReport(t.Context(), report, nil))
+				testutil.RequireNoError(t, tx.InsertReport(t.Context(), report, nil))
 				panic("test panic")
 			})
 		}()
 
 		err := db.RunInTransaction(t.Context(), func(tx store.Transaction) error { return tx.InsertReport(t.Context(), report, nil) })
-		requireNoError(t, err)
+		testutil.RequireNoError(t, err)
 	},
 
 	"StoredRowSharesNoMemoryWithCaller": func(t *testing.T, db store.Store) {
 		written := NewVerdict()
 		saveVerdicts(t, db, written)
 		read, err := db.GetPublishedVerdict(t.Context(), written.ID)
-		requireNoError(t, err)
+		testutil.RequireNoError(t, err)
 
 		written.Sources[0].Title, read.Sources[0].URL = "changed", "changed"
 

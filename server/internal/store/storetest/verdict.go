@@ -7,6 +7,7 @@ import (
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/store"
+	"lakmus/server/internal/testutil"
 )
 
 func createDraft(t *testing.T, db store.Store) model.Verdict {
@@ -69,7 +70,7 @@ var verdictContract = contract{
 
 		actual, err := db.GetPublishedVerdict(t.Context(), verdict.ID)
 
-		requireNoError(t, err)
+		testutil.RequireNoError(t, err)
 		assertBaseTime(t, actual.PublishedAt, actual.UpdatedAt, actual.Corrections[0].CreatedAt, actual.Retraction.CreatedAt)
 	},
 
@@ -172,19 +173,19 @@ var verdictContract = contract{
 	"InsertImportedVerdictsSkipsStoredKey": func(t *testing.T, db store.Store) {
 		importVerdicts(t, db, newImport("stored"))
 
-		assertEqual(t, 1, importVerdicts(t, db, newImport("stored"), newImport("new")))
+		testutil.AssertEqual(t, 1, importVerdicts(t, db, newImport("stored"), newImport("new")))
 	},
 
 	"InsertImportedVerdictsKeepsFirstOfRepeatedKey": func(t *testing.T, db store.Store) {
 		first := newImport("repeated")
 
-		assertEqual(t, 1, importVerdicts(t, db, first, newImport("repeated")))
+		testutil.AssertEqual(t, 1, importVerdicts(t, db, first, newImport("repeated")))
 
 		assertPublishedVerdict(t, db, first)
 	},
 
 	"InsertImportedVerdictsAcceptsNoVerdicts": func(t *testing.T, db store.Store) {
-		assertEqual(t, 0, importVerdicts(t, db))
+		testutil.AssertEqual(t, 0, importVerdicts(t, db))
 	},
 
 	"ListImportKeysReturnsStoredKeys": func(t *testing.T, db store.Store) {
