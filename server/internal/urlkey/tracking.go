@@ -54,13 +54,17 @@ func RemoveTracking(rawURL string) string {
 	return trimmed + url.PathEscape(result[len(trimmed):])
 }
 
-// unsafeCharacter also matches each byte of invalid UTF-8.
-var unsafeCharacter = regexp.MustCompile(`[\p{Z}\p{Cc}\x{FFFD}]`)
+var (
+	// unsafeCharacter also matches each byte of invalid UTF-8.
+	unsafeCharacter = regexp.MustCompile(`[\p{Z}\p{Cc}\x{FFFD}]`)
+	userInformation = regexp.MustCompile(`^(\w+://)[^/?#]*@`)
+)
 
 // findPublishableTarget returns a redirect's target if it is a valid link. The target is decoded
 // from a parameter, so the validation of the wrapper has not covered it.
 func findPublishableTarget(wrapper link) string {
-	target := unsafeCharacter.ReplaceAllStringFunc(findRedirectTarget(wrapper), url.PathEscape)
+	target := userInformation.ReplaceAllString(findRedirectTarget(wrapper), "$1")
+	target = unsafeCharacter.ReplaceAllStringFunc(target, url.PathEscape)
 	if _, code := model.CleanURL(target); code != "" {
 		return ""
 	}

@@ -47,8 +47,14 @@ func TestRemoveTrackingEscapesRedirectTarget(t *testing.T) {
 	testutil.AssertEqual(t, "https://a.example/%FF%20b#%00", actual)
 }
 
-func TestRemoveTrackingKeepsRedirectWhoseTargetDisguisesItsHost(t *testing.T) {
-	const expected = "https://l.facebook.com/l.php?u=https://bank.example@hoax.example/a"
+func TestRemoveTrackingDropsCredentialsOfRedirectTarget(t *testing.T) {
+	actual := urlkey.RemoveTracking("https://l.facebook.com/l.php?u=https://reader:secret@a.example/@b")
+
+	testutil.AssertEqual(t, "https://a.example/@b", actual)
+}
+
+func TestRemoveTrackingKeepsRedirectWhoseTargetIsInvalid(t *testing.T) {
+	const expected = "https://l.facebook.com/l.php?u=https://intranet/a"
 
 	testutil.AssertEqual(t, expected, urlkey.RemoveTracking(expected))
 }
