@@ -69,5 +69,6 @@ func (t *transaction) UpdateStaffUser(_ context.Context, user model.StaffUser) e
 		stored.Role, stored.IsActive, stored.PasswordHash = user.Role, user.IsActive, user.PasswordHash
 		t.tables.staffUsers[user.ID] = cloneStaffUser(stored)
 	}
+	t.tables.lastRevision++
 	return nil
 }

@@ -77,6 +77,10 @@ func (r reader) ListImportKeys(_ context.Context, importKeys []string) ([]string
 	return slices.DeleteFunc(cloneSlice(importKeys), func(key string) bool { return !isImported[key] }), nil
 }
 
+func (r reader) GetVerdictRevision(context.Context) (int64, error) {
+	return r.getTables().lastRevision, nil
+}
+
 func (r reader) ListVerdictChanges(_ context.Context, afterRevision int64, limit int) ([]model.VerdictChange, error) {
 	rows := selectRows(r.getTables().verdicts, func(row verdictRow) bool { return row.revision > afterRevision })
 	slices.SortFunc(rows, func(a, b verdictRow) int { return cmp.Compare(a.revision, b.revision) })

@@ -13,6 +13,10 @@ import (
 
 var publicReadRoutes = []string{"GET /categories", "GET /verdicts", "GET /verdicts/{id}"}
 
+func isPublicRead(r *http.Request) bool {
+	return slices.Contains(publicReadRoutes, getRoute(r))
+}
+
 // setDefaultHeaders makes a response private unless its handler says otherwise.
 func setDefaultHeaders(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
@@ -25,7 +29,7 @@ func setDefaultHeaders(next http.Handler) http.Handler {
 // markPublicReads lets clients store a public read, but not reuse it unasked: a correction shows at once.
 func markPublicReads(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		if slices.Contains(publicReadRoutes, getRoute(r)) {
+		if isPublicRead(r) {
 			w.Header().Set("Cache-Control", "no-cache")
 		}
 		next.ServeHTTP(w, r)
@@ -43,18 +47,10 @@ func addETag(next http.Handler) http.Handler {
 		next.ServeHTTP(response, r)
 		if response.status == http.StatusOK && response.header.Get("Cache-Control") == "no-cache" {
 			digest := sha256.Sum256(response.body.Bytes())
-			tag := `"` + hex.EncodeToString(digest[:12]) + `"`
 			// The tag is weak because the compressed response shares it.
-			response.header.Set("ETag", "W/"+tag)
-			if strings.Contains(r.Header.Get("If-None-Match"), tag) {
-				w.WriteHeader(http.StatusNotModified)
-				return
-			}
+			response.header.Set("ETag", `W/"`+hex.EncodeToString(digest[:12])+`"`)
 		}
-		w.WriteHeader(response.status)
-		if _, err := response.body.WriteTo(w); err != nil {
-			recordFailure(r.Context(), err)
-		}
+		response.send(w, r)
 	})
 }
 
@@ -74,4 +70,17 @@ func (b *bufferedResponse) WriteHeader(status int) {
 
 func (b *bufferedResponse) Write(data []byte) (int, error) {
 	return b.body.Write(data)
+}
+
+// send writes the status and the body, or 304 if the request names the response's ETag.
+func (b *bufferedResponse) send(w http.ResponseWriter, r *http.Request) {
+	tag := strings.TrimPrefix(b.header.Get("ETag"), "W/")
+	if tag != "" && strings.Contains(r.Header.Get("If-None-Match"), tag) {
+		w.WriteHeader(http.StatusNotModified)
+		return
+	}
+	w.WriteHeader(b.status)
+	if _, err := w.Write(b.body.Bytes()); err != nil {
+		recordFailure(r.Context(), err)
+	}
 }

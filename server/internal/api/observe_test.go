@@ -52,3 +52,14 @@ func TestPublicListenerServesNoMetrics(t *testing.T) {
 	t.Parallel()
 	apptest.Start(t).Get("/metrics").ExpectStatus(http.StatusNotFound)
 }
+
+func TestCachedPageIsLoggedWithItsRoute(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	server.Get("/privacy").ExpectStatus(http.StatusOK)
+
+	requestID := server.Get("/privacy").Header.Get("X-Request-Id")
+
+	expectedLine := fmt.Sprintf(`"request_id":%q,"route":"GET /privacy"`, requestID)
+	testutil.WaitUntil(t, "the log has "+expectedLine, func() bool { return strings.Contains(server.ReadLogs(), expectedLine) })
+}

@@ -57,6 +57,7 @@ func NewHandler(dependencies Dependencies) http.Handler {
 	router.Use(observeRequests(s.Logger, s.Metrics), recoverPanics, setDefaultHeaders, resolveClientIP(s.TrustedProxies), middleware.GetHead)
 
 	limitRates := newRateLimiter(s.RateLimitExemptions)
+	cacheResponses := newResponseCache(s.Verdicts.GetRevision)
 	router.With(limitRates).Get("/staff/events", s.streamEvents)
 	router.With(limitHandlerTime).Get("/media/{storageKey}", s.getMedia)
 
@@ -65,11 +66,14 @@ func NewHandler(dependencies Dependencies) http.Handler {
 		ResponseErrorHandlerFunc: writeError,
 	})
 	HandlerWithOptions(strictHandler, ChiServerOptions{
-		BaseRouter:       router.With(limitRates, normalizeQuery, s.authenticate, newBodyReader(), limitHandlerTime, compressResponse, markPublicReads, addETag),
+		BaseRouter: router.With(
+			limitRates, normalizeQuery, s.authenticate, newBodyReader(), limitHandlerTime,
+			cacheResponses, compressResponse, markPublicReads, addETag,
+		),
 		ErrorHandlerFunc: writeRequestError,
 	})
 
-	pages := chi.Chain(limitHandlerTime, compressResponse, addETag).Handler(s.Pages)
+	pages := chi.Chain(limitHandlerTime, cacheResponses, compressResponse, addETag).Handler(s.Pages)
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
 		root, _, _ := strings.Cut(strings.TrimPrefix(r.URL.Path, "/"), "/")
 		if isRead(r) && !slices.Contains(pathRoots, root) {
@@ -93,13 +97,16 @@ func isRead(r *http.Request) bool {
 	return r.Method == http.MethodGet || r.Method == http.MethodHead
 }
 
+// unmatchedRoute is the route of a request outside the API, until the page handler has routed it.
+const unmatchedRoute = "other"
+
 // getRoute returns the method and pattern of the matched route, such as "GET /verdicts/{id}".
 // HEAD is routed as GET.
 func getRoute(r *http.Request) string {
 	pattern := chi.RouteContext(r.Context()).RoutePattern()
 	switch {
 	case pattern == "":
-		return "other"
+		return unmatchedRoute
 	case isRead(r):
 		return http.MethodGet + " " + pattern
 	}

@@ -71,5 +71,9 @@ func (t *transaction) InsertStaffUser(ctx context.Context, user model.StaffUser)
 func (t *transaction) UpdateStaffUser(ctx context.Context, user model.StaffUser) error {
 	_, err := execute(ctx, t.db, `UPDATE staff_users SET role = $2, is_active = $3, password_hash = $4 WHERE id = $1`,
 		user.ID, user.Role, user.IsActive, user.PasswordHash)
-	return wrapError("update staff user", err)
+	if err != nil {
+		return wrapError("update staff user", err)
+	}
+	_, err = t.reserveRevisions(ctx, 1)
+	return err
 }

@@ -51,6 +51,11 @@ func (r reader) GetDraftVerdict(ctx context.Context, reportID uuid.UUID) (model.
 	return verdict, wrapLookupError("draft verdict", err)
 }
 
+func (r reader) GetVerdictRevision(ctx context.Context) (int64, error) {
+	revision, err := queryRow(ctx, r.db, pgx.RowTo[int64], `SELECT last_revision FROM verdict_revision_counter`)
+	return revision, wrapError("get verdict revision", err)
+}
+
 func (r reader) ListVerdictChanges(ctx context.Context, afterRevision int64, limit int) ([]model.VerdictChange, error) {
 	changes, err := queryRows(ctx, r.db, pgx.RowToStructByName[model.VerdictChange], `
 		SELECT id, revision, retracted_at IS NOT NULL AS is_retracted, claim_title, review_title, category_id

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"lakmus/server/internal/coalesce"
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/notification"
 	"lakmus/server/internal/store"
@@ -23,6 +24,8 @@ type Service struct {
 	Now     func() time.Time
 	// OnPublish is called after a verdict's publication is committed.
 	OnPublish func(context.Context)
+
+	firstPageReads coalesce.Group[Queue]
 }
 
 // Selection names the reports that an action applies to.

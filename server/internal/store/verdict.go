@@ -38,6 +38,9 @@ type VerdictReader interface {
 	ListVerdictVersions(ctx context.Context, verdictID uuid.UUID) ([]model.VerdictVersion, error)
 	// ListImportKeys returns those of importKeys that a verdict has, in no order.
 	ListImportKeys(ctx context.Context, importKeys []string) ([]string, error)
+	// GetVerdictRevision grows with each write that can change what readers see: that of a published
+	// verdict, or of a staff user, whose role a verdict shows.
+	GetVerdictRevision(ctx context.Context) (int64, error)
 	// ListVerdictChanges lists the published verdicts with a revision above afterRevision, by
 	// revision. Each write of a published verdict gives it a unique revision, from 1, and revisions
 	// become visible in ascending order, so a poller misses none.

@@ -85,10 +85,10 @@ func (s *Service) rankMatches(ctx context.Context, urlCards []model.VerdictCard,
 }
 
 func (s *Service) matchText(ctx context.Context, text string, limit int) ([]model.Match, error) {
-	results := s.Index.Match(text, limit)
-	if len(results) == 0 {
+	if text == "" {
 		return nil, nil
 	}
+	results := s.Index.Match(text, limit)
 	ids := make([]uuid.UUID, len(results))
 	isStrong := map[uuid.UUID]bool{}
 	for index, result := range results {

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"lakmus/server/internal/coalesce"
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/search"
 	"lakmus/server/internal/store"
@@ -19,6 +20,13 @@ type Service struct {
 	Now   func() time.Time
 	// OnChange is called after a correction or a retraction is committed.
 	OnChange func(context.Context)
+
+	revisionReads coalesce.Group[int64]
+}
+
+// GetRevision returns a number that grows whenever anything that readers see changes.
+func (s *Service) GetRevision(ctx context.Context) (int64, error) {
+	return s.revisionReads.Read(ctx, "revision", s.Store.GetVerdictRevision)
 }
 
 // ListCategories returns the categories in display order.

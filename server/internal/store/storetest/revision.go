@@ -36,6 +36,16 @@ func (p *changePoller) pollIDs(limit int) []uuid.UUID {
 }
 
 var revisionContract = contract{
+	"GetVerdictRevisionGrowsWithVerdictAndStaffWrites": func(t *testing.T, db store.Store) {
+		user := NewStaffUser("Expert")
+		saveVerdicts(t, db, newImport("key"))
+		Write(t, db, func(tx store.Transaction) error { return tx.InsertStaffUser(t.Context(), user) })
+		Write(t, db, func(tx store.Transaction) error { return tx.UpdateStaffUser(t.Context(), user) })
+
+		actual, err := db.GetVerdictRevision(t.Context())
+
+		assertResult(t, 2, actual, err)
+	},
 	"ListVerdictChangesReturnsEveryField": func(t *testing.T, db store.Store) {
 		verdict := retractVerdict(newImport("key"))
 		saveVerdicts(t, db, verdict)
