@@ -61,6 +61,18 @@ describe("extractLink", () => {
       "https://short.example/a",
       "Example.pl: headline",
     ],
+    [
+      "https://en.example.org/wiki/Washington,_D.C.",
+      "https://en.example.org/wiki/Washington,_D.C.",
+      "",
+    ],
+    ["https://my_blog.example/a", "https://my_blog.example/a", ""],
+    ["Zobacz👉🏻https://news.example/a👈 teraz", "https://news.example/a", "Zobacz👉🏻 👈 teraz"],
+    ["Szok! ➡️https://news.example/a", "https://news.example/a", "Szok! ➡️"],
+    ["https://news.example/a😱😱", "https://news.example/a", "😱😱"],
+    ["\u202ahttps://news.example/a\u202c", "https://news.example/a", ""],
+    ["Zobaczhttps://news.example/a", "https://news.example/a", "Zobacz"],
+    ["Lire «https://news.example/a»", "https://news.example/a", "Lire"],
     ["Write to editor@example.com", "", "Write to editor@example.com"],
     ["Files at ftp://files.example/a", "", "Files at ftp://files.example/a"],
   ])("splits %j", (text, url, remainingText) => {

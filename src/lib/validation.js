@@ -22,7 +22,7 @@ const EMAIL_REGEXP = new RegExp(`^${ATOM_PATTERN}(?:\\.${ATOM_PATTERN})*@${HOST_
 const VISIBLE_PATTERN = "[^\\s\\u0085\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2060\\u2066-\\u2069]";
 const TRIMMED_TEXT_REGEXP = new RegExp(`${VISIBLE_PATTERN}(?:[^]*${VISIBLE_PATTERN})?`);
 
-function trimText(text) {
+export function trimText(text) {
   return TRIMMED_TEXT_REGEXP.exec(text)?.[0] ?? "";
 }
 
