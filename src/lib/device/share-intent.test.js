@@ -1,15 +1,23 @@
 import { renderHook } from "@testing-library/react-native";
 import { useShareIntent } from "expo-share-intent";
+import { Platform } from "react-native";
 
 import { redirectSystemPath } from "@/app/+native-intent";
 import { shareIntent } from "@/lib/device/share-intent";
+import { addCleanup } from "@tests/support/cleanups";
 
 jest.mock("expo-share-intent", () => ({ useShareIntent: jest.fn() }));
 
-function readShare({ text = null, webUrl = null, files = null, error = null }) {
+function readShare({
+  text = null,
+  webUrl = null,
+  files = null,
+  error = null,
+  type = text || files ? "media" : null,
+}) {
   useShareIntent.mockReturnValue({
     hasShareIntent: Boolean(text || files),
-    shareIntent: { text, webUrl, files },
+    shareIntent: { text, webUrl, files, type },
     error,
   });
   return renderHook(shareIntent.useShare).result.current.share;
@@ -34,6 +42,22 @@ describe("shareIntent", () => {
     ];
 
     expect(readShare({ files })).toEqual({ text: "", imageUris: ["file:///a.png"] });
+  });
+
+  it.each([
+    ["android", "file:///cache/100% true #1.png"],
+    ["ios", "file:///cache/100%25%20true%20%231.png"],
+  ])("gives an image path from %s as a percent-encoded URI", (platform, path) => {
+    const replacedProperty = jest.replaceProperty(Platform, "OS", platform);
+    addCleanup(() => replacedProperty.restore());
+
+    const { imageUris } = readShare({ files: [{ path, mimeType: "image/png" }] });
+
+    expect(imageUris).toEqual(["file:///cache/100%25%20true%20%231.png"]);
+  });
+
+  it("turns a share with neither text nor files into an empty share", () => {
+    expect(readShare({ type: "media" })).toEqual({ text: "", imageUris: [] });
   });
 
   it("turns a native error into an empty share", () => {
