@@ -16,17 +16,24 @@ function getFile(fileName) {
   return new File(getScreenshotDirectory(), fileName);
 }
 
+function deleteIfExists(file) {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
 async function storePart({ uri, width, height }) {
   const fileName = `${randomUUID()}.jpg`;
   await new File(uri).move(getFile(fileName));
   return { fileName, width, height };
 }
 
-// The iOS share extension leaves its copy in the App Group container, which the system never purges.
-function deleteSharedCopy(sourceUri) {
-  const containers = Object.values(Paths.appleSharedContainers);
-  if (containers.some((container) => sourceUri.startsWith(container.uri))) {
-    new File(sourceUri).delete();
+// The picker and the share target hand over a copy with the original's location metadata. It lies
+// in the cache, or on iOS in the App Group container, which the system never purges.
+function deleteSourceCopy(sourceUri) {
+  const directories = [Paths.cache, ...Object.values(Paths.appleSharedContainers)];
+  if (directories.some((directory) => sourceUri.startsWith(directory.uri))) {
+    deleteIfExists(new File(sourceUri));
   }
 }
 
@@ -41,7 +48,7 @@ export const imageFiles = {
     const parts = await encodeImage(sourceUri, maxPartCount, temporaryFiles);
     getScreenshotDirectory().create({ idempotent: true });
     const storedParts = await Promise.all(parts.map(storePart));
-    deleteSharedCopy(sourceUri);
+    deleteSourceCopy(sourceUri);
     return storedParts;
   },
 
@@ -54,10 +61,7 @@ export const imageFiles = {
   },
 
   deleteFile(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) {
-      file.delete();
-    }
+    deleteIfExists(getFile(fileName));
   },
 
   /** Returns the FormData value of a file. Android refuses a part without `type`. */

@@ -38,6 +38,7 @@ jest.mock("expo-file-system", () => {
   }
   const Paths = {
     appleSharedContainers: { "group.lakmus": new Directory("file:///app-group/") },
+    cache: new Directory("file:///cache/"),
     get document() {
       return new Directory(mockDevice.documentUri);
     },
@@ -130,6 +131,7 @@ describe("imageFiles", () => {
 
   it.each([
     ["deletes the share extension's copy", "file:///app-group/shared.png", false],
+    ["deletes the picker's copy", "file:///cache/ImagePicker/photo.jpg", false],
     ["keeps a source that belongs to the user", "file:///pictures/photo.png", true],
   ])("%s", async (_name, sourceUri, expectedToExist) => {
     mockDevice.byteCounts.set(sourceUri, 1000);
