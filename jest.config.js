@@ -40,6 +40,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first screen test of a run also pays for transpiling the app.
   testTimeout: 120_000,
+  // A worker keeps the modules of each test file that it has run.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createPhoneProject("ios"),
     createPhoneProject("android"),
