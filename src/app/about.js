@@ -12,7 +12,7 @@ export default function AboutScreen() {
       <ScrollContent tabIndex={0}>
         <View className="items-center gap-2 px-2 py-3">
           <Logo size={72} />
-          <Text role="heading" variant="title" className="mt-2 text-center">
+          <Text role="heading" variant="title" className="mt-2 max-w-[300px] text-center">
             {t("settings.about.tagline")}
           </Text>
           <Text color="foreground-muted" className="text-center">

@@ -64,6 +64,15 @@ describe("Settings", () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it("links the privacy policy, as the stores require", async () => {
+    const { services } = await renderApp({ url: "/privacy" });
+
+    await pressByRole("link", "Privacy policy");
+
+    const expected = `${services.apiBaseUrl}/privacy?lang=en`;
+    expect(services.linking.openUrl).toHaveBeenCalledWith(expected);
+  });
+
   it.each(["longPress", "accessibilityAction"])(
     "opens the staff area on %s of the version",
     async (eventName) => {

@@ -22,7 +22,7 @@ export default function SettingsScreen() {
               icon="inbox"
               title={t("settings.staff.queue")}
               subtitle={t("settings.staff.subtitle")}
-              onPress={() => router.push("/staff")}
+              onPress={() => router.navigate("/staff")}
             />
           </ListSection>
         ) : null}
@@ -34,18 +34,18 @@ export default function SettingsScreen() {
           <ListRow
             icon="info"
             title={t("settings.about.title")}
-            onPress={() => router.push("/about")}
+            onPress={() => router.navigate("/about")}
           />
           <ListRow
             icon="sliders"
             title={t("settings.ratings.title")}
-            onPress={() => router.push("/ratings")}
+            onPress={() => router.navigate("/ratings")}
           />
           <ListRow
             icon="lock"
             title={t("settings.privacy.title")}
             subtitle={t("settings.privacy.summary")}
-            onPress={() => router.push("/privacy")}
+            onPress={() => router.navigate("/privacy")}
           />
         </ListSection>
         <VersionLabel />

@@ -43,7 +43,13 @@ function Tab({ routeName, isSelected, onPress }) {
         <Icon name={icon} size={23} color={color} />
       )}
       {/* Five labels fill a 320 pt bar, so large text uses the large content viewer instead. */}
-      <Text variant="captionStrong" color={color} numberOfLines={1} allowFontScaling={false}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="tracking-[-0.2px]"
+      >
         {label}
       </Text>
     </Pressable>

@@ -36,7 +36,7 @@ export function AppBar({ title, leading = "back", onLeadingPress = navigateBack,
           variant="header"
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
-          className="flex-1"
+          className="flex-1 py-1"
         >
           {title}
         </Text>

@@ -33,6 +33,10 @@ describe("translations", () => {
     expect(listKeys("pl")).toEqual(expect.arrayContaining(expectedKeys));
   });
 
+  it("cannot break a Polish line after a one-letter word", () => {
+    expect(resources.pl.translation.verdicts.values.misleading).toBe("Wprowadza w\u00A0błąd");
+  });
+
   it("cover every error code of the API", () => {
     const [, union] = /ErrorCode: ([^;]+);/.exec(readFileSync("src/lib/api/schema.d.ts", "utf8"));
     const expectedCodes = union.match(/\w+/g);

@@ -9,6 +9,8 @@ export const common = {
   linkFailed: "Couldn't open the link",
   loadFailed: "Couldn't load this",
   loading: "Loading",
+  loadMore: "Load more",
+  nextPageFailed: "Couldn't load more.",
   optional: "Optional",
   retry: "Retry",
   save: "Save",

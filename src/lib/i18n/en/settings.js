@@ -68,6 +68,7 @@ export const settings = {
     title: "Your e-mail and privacy",
     summary: "Encrypted, hidden from staff, deleted after we reply",
     introduction: "Lakmus has no reader accounts, no ads and no tracking.",
+    policy: "Privacy policy",
     emailTitle: "Your e-mail address",
     email: {
       encrypted: {

@@ -9,6 +9,8 @@ export const common = {
   linkFailed: "Nie udało się otworzyć linku",
   loadFailed: "Nie udało się wczytać",
   loading: "Wczytywanie",
+  loadMore: "Wczytaj więcej",
+  nextPageFailed: "Nie udało się wczytać dalszej części listy.",
   optional: "Opcjonalnie",
   retry: "Spróbuj ponownie",
   save: "Zapisz",

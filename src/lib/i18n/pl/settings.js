@@ -27,7 +27,7 @@ export const settings = {
         text: "Udostępnij Lakmusowi link lub zrzut ekranu i zapytaj o to, co budzi wątpliwości.",
       },
       check: {
-        title: "Ludzie sprawdzają",
+        title: "My sprawdzamy",
         text: "Nasi eksperci i liderzy opinii porównują twierdzenie z wiarygodnymi źródłami.",
       },
       publish: {
@@ -46,7 +46,7 @@ export const settings = {
         text: "Gdy zmieniamy werdykt, piszemy, co i kiedy się zmieniło. Gdy go wycofujemy, podajemy powód.",
       },
       credit: {
-        title: "Uznanie dla innych redakcji",
+        title: "Jasne autorstwo",
         text: "Werdykt innej redakcji jest podpisany jej nazwą i prowadzi do oryginału.",
       },
     },
@@ -69,6 +69,7 @@ export const settings = {
     title: "Twój e-mail i prywatność",
     summary: "Szyfrowany, ukryty przed zespołem, usuwany po odpowiedzi",
     introduction: "W Lakmusie nie ma kont czytelników, reklam ani śledzenia.",
+    policy: "Polityka prywatności",
     emailTitle: "Twój adres e-mail",
     email: {
       encrypted: {

@@ -24,7 +24,6 @@ export const verdicts = {
     categories: "Kategorie",
     all: "Wszystkie",
     loadFailed: "Nie udało się wczytać werdyktów",
-    nextPageFailed: "Nie udało się wczytać kolejnych werdyktów.",
     emptyTitle: "W tej kategorii nie ma jeszcze werdyktów.",
     emptyMessage: "Widzisz wątpliwe twierdzenie na ten temat? Zgłoś je, a sprawdzimy.",
     newReport: "Nowe zgłoszenie",
@@ -32,7 +31,7 @@ export const verdicts = {
   intro: {
     label: "Coś budzi wątpliwości?",
     title: "Wyślij to do Lakmusa, a my sprawdzimy.",
-    hint: "Dotknij Udostępnij i wybierz Lakmus.",
+    hint: "Dotknij „Udostępnij” i wybierz Lakmus.",
     dismiss: "Ukryj wskazówkę",
   },
   detail: {
@@ -46,6 +45,7 @@ export const verdicts = {
     findings: "Co ustaliliśmy",
     publisherFindings: "Ustalenia: {{name}}",
     sources: "Źródła",
+    fullReview: "Przeczytaj całą analizę",
     author: "Weryfikacja",
     publisherNote: "Werdykt tej redakcji, nie zespołu Lakmusa",
     corrections: "Korekty",
@@ -71,8 +71,8 @@ export const verdicts = {
     bestResults: "Najtrafniejsze: {{shownCount}} z {{totalCount}}",
     offline: "Offline – szukamy w zapisanych werdyktach",
     failed: "Wyszukiwanie nie działa – pokazujemy zapisane werdykty",
-    loadFailed: "Nie udało się wyszukać",
-    emptyTitle: "Nie ma jeszcze takiego werdyktu",
+    loadFailed: "Wyszukiwanie nie powiodło się",
+    emptyTitle: "Tego jeszcze nie sprawdziliśmy",
     emptyMessage: "Spróbuj innych słów albo wyślij nam zgłoszenie, a sprawdzimy to.",
     offlineEmptyTitle: "Brak wyników w zapisanych werdyktach",
     offlineEmptyMessage:
