@@ -27,7 +27,7 @@ scene("verdicts", { sizes: ALL_SIZES }, async ({ page, context, server, t, captu
   await page.getByRole("button", { name: t("verdicts.intro.dismiss") }).click();
   await page.route(`${server.url}/verdicts?*`, (route) => route.fulfill(UNAVAILABLE));
   await scrollToEnd(page);
-  await expect(page.getByText(t("verdicts.list.nextPageFailed"))).toBeVisible();
+  await expect(page.getByText(t("common.nextPageFailed"))).toBeVisible();
   await scrollToEnd(page);
   await capture("next-page-error");
 
@@ -154,6 +154,26 @@ scene("search", async ({ page, context, language, t, capture }) => {
   await capture("offline");
 });
 
+scene("search-states", { sizes: ALL_SIZES }, async ({ page, server, t, capture }) => {
+  await page.goto("/");
+  await getFirstCard(page).click();
+  await expect(page.getByText(t("verdicts.detail.findings"))).toBeVisible();
+  await page.getByRole("button", { name: t("common.back") }).click();
+  await page.getByRole("tab", { name: t("common.tabs.search") }).click();
+  await expect(page.getByText(t("verdicts.search.recent"))).toBeVisible();
+  await capture("recent");
+
+  await page.route(`${server.url}/verdicts?*`, (route) => route.fulfill(UNAVAILABLE));
+  await page.getByRole("searchbox").fill("zzz");
+  await expect(page.getByText(t("verdicts.search.loadFailed"))).toBeVisible();
+  await capture("error");
+
+  await page.route(`${server.url}/verdicts?*`, () => {});
+  await page.getByRole("searchbox").fill("zzzz");
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await capture("loading");
+});
+
 scene("settings", { sizes: ALL_SIZES, hasSampleData: false }, async ({ page, t, capture }) => {
   await page.goto("/settings");
   await expect(page.getByText(t("settings.language"))).toBeVisible();
@@ -162,6 +182,8 @@ scene("settings", { sizes: ALL_SIZES, hasSampleData: false }, async ({ page, t, 
   for (const pageName of ["about", "ratings", "privacy"]) {
     await page.getByRole("button", { name: t(`settings.${pageName}.title`) }).click();
     await capture(pageName);
+    await scrollToEnd(page);
+    await capture(`${pageName}-end`);
     await page.getByRole("button", { name: t("common.back") }).click();
   }
 });

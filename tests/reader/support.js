@@ -64,7 +64,8 @@ export async function scrollToCard(index) {
   await advanceTime(200);
 }
 
+/** Pulls the topmost screen. */
 export async function pullToRefresh() {
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), "refresh");
   await advanceTime(200);
 }

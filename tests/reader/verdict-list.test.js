@@ -1,8 +1,11 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { addDays } from "date-fns/addDays";
 
+import { toVerdictCard } from "@/lib/api/verdicts-api";
+import { changeAppState } from "@tests/support/app-state";
 import { createFakeApi, networkError, problem } from "@tests/support/fake-api";
 import { buildVerdict } from "@tests/support/fixtures";
-import { renderApp } from "@tests/support/render-app";
+import { advanceTime, renderApp } from "@tests/support/render-app";
 
 import {
   buildVerdicts,
@@ -75,6 +78,27 @@ describe("Verdicts", () => {
     expect(await screen.findByText("Claim 1")).toBeOnTheScreen();
   });
 
+  it("dates a card by the current day when the app resumes", async () => {
+    const publishedAt = new Date().toISOString();
+    await renderApp({ api: createVerdictApi(buildVerdicts(1, { publishedAt })) });
+
+    jest.setSystemTime(addDays(publishedAt, 1));
+    await changeAppState("active");
+
+    expect(screen.getByText("Yesterday")).toBeOnTheScreen();
+  });
+
+  it("opens a verdict once on a double tap", async () => {
+    const app = await renderApp({ api: createVerdictApi(buildVerdicts(1)) });
+    const card = screen.getByText("Claim 1");
+
+    fireEvent.press(card);
+    fireEvent.press(card);
+    await pressByRole("button", "Back");
+
+    expect(app.getPathname()).toBe("/");
+  });
+
   it("keeps the intro card dismissed after a restart", async () => {
     const app = await renderApp();
     expect(screen.getByText(INTRO_TEXT)).toBeOnTheScreen();
@@ -141,6 +165,47 @@ describe("paging", () => {
     await pressByRole("button", "Retry");
 
     expect(await screen.findByText("Next page")).toBeOnTheScreen();
+  });
+
+  it("offers the next page when the end was reached during a refetch", async () => {
+    const verdicts = buildVerdicts(45);
+    const { api } = await renderApp({ api: createVerdictApi(verdicts) });
+    const firstPage = {
+      items: verdicts.slice(0, 20).map(toVerdictCard),
+      nextCursor: verdicts[19].id,
+    };
+    api.on("GET /verdicts", ({ query }) =>
+      query.cursor
+        ? { items: [buildVerdict({ claimTitle: "Next page" })], nextCursor: null }
+        : new Promise((resolve) => setTimeout(resolve, 1000, firstPage)),
+    );
+    await changeAppState("active");
+    await scrollToCard(11);
+    await advanceTime(1000);
+
+    await pressByRole("button", "Load more");
+
+    expect(await screen.findByText("Next page")).toBeOnTheScreen();
+  });
+
+  it("does not request every page of a long list again when the app resumes", async () => {
+    const { api } = await renderApp({ api: createVerdictApi(buildVerdicts(200)) });
+    for (const index of [11, 31, 51, 71, 91]) await scrollToCard(index);
+    expect(api.getRequests("GET /verdicts")).toHaveLength(6);
+
+    await changeAppState("active");
+
+    expect(api.getRequests("GET /verdicts")).toHaveLength(6);
+  });
+
+  it("shows a new verdict when the app resumes", async () => {
+    const verdicts = buildVerdicts(1);
+    await renderApp({ api: createVerdictApi(verdicts) });
+
+    verdicts.unshift(buildVerdict({ claimTitle: "Just published" }));
+    await changeAppState("active");
+
+    expect(screen.getByText("Just published")).toBeOnTheScreen();
   });
 
   it("shows a new verdict after pull to refresh, and requests only the first page", async () => {

@@ -79,19 +79,3 @@ export function ListRow({
     </Pressable>
   );
 }
-
-export function CheckboxRow({ isChecked, isDisabled = false, onChange, ...props }) {
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isChecked}
-      disabled={isDisabled}
-      titleColor={isDisabled ? "foreground-muted" : undefined}
-      icon={isChecked ? "check-square" : "square"}
-      iconColor={isChecked && !isDisabled ? "link" : "foreground-muted"}
-      accessory="none"
-      onPress={() => onChange(!isChecked)}
-      {...props}
-    />
-  );
-}

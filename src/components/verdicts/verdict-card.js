@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
 import { Card, Icon, Skeleton, SkeletonGroup, Text } from "@/components/ui";
@@ -13,14 +13,18 @@ import { VerdictBadge } from "./verdict-badge";
 const SKELETON_TITLE_WIDTHS = ["w-2/3", "w-1/3", "w-3/4", "w-1/2"];
 
 function openVerdict(verdict) {
-  router.push(`/verdict/${verdict.id}`);
+  Keyboard.dismiss();
+  // With `push`, a double tap would open the verdict twice.
+  router.navigate(`/verdict/${verdict.id}`);
 }
 
 function getFootnote({ publisherName, reportCount }, t) {
-  if (publisherName)
+  if (publisherName) {
     return { icon: "book-open", text: t("verdicts.checkedBy", { name: publisherName }) };
-  if (reportCount > 1)
+  }
+  if (reportCount > 1) {
     return { icon: "users", text: t("verdicts.askedBy", { count: reportCount }) };
+  }
   return null;
 }
 

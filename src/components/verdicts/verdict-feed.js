@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { Button, EmptyState, ErrorState, RefreshControl, Spinner, Text } from "@/components/ui";
+import { EmptyState, ErrorState, NextPageFooter, RefreshControl } from "@/components/ui";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 
 import { IntroCard } from "./intro-card";
 import { VerdictCardSkeletons } from "./verdict-card";
@@ -16,7 +16,7 @@ function FeedPlaceholder({ feed }) {
       <ErrorState
         title={t("verdicts.list.loadFailed")}
         error={feed.loadError}
-        onRetry={feed.refresh}
+        onRetry={feed.refetch}
       />
     );
   }
@@ -34,36 +34,17 @@ function FeedPlaceholder({ feed }) {
   );
 }
 
-function FeedFooter({ feed }) {
-  const { t } = useTranslation();
-  if (feed.isLoadingNextPage) return <Spinner className="py-4" />;
-  if (!feed.hasNextPageFailed) return null;
-  return (
-    <View className="items-center gap-2 py-3">
-      <Text color="foreground-muted" className="text-center">
-        {t("verdicts.list.nextPageFailed")}
-      </Text>
-      <Button
-        variant="tonal"
-        size="small"
-        icon="refresh-cw"
-        label={t("common.retry")}
-        onPress={feed.loadNextPage}
-      />
-    </View>
-  );
-}
-
 /** `feed` is the result of `useVerdictFeed`. */
 export function VerdictFeed({ feed, hasIntro }) {
+  const refreshProps = usePullToRefresh(feed.refetch);
   return (
     <VerdictList
       cards={feed.cards}
       ListHeaderComponent={hasIntro && !feed.loadError ? <IntroCard /> : null}
       ListEmptyComponent={<FeedPlaceholder feed={feed} />}
-      ListFooterComponent={<FeedFooter feed={feed} />}
-      refreshControl={<RefreshControl refreshing={feed.isRefreshing} onRefresh={feed.refresh} />}
-      onEndReached={feed.hasNextPageFailed ? undefined : feed.loadNextPage}
+      ListFooterComponent={<NextPageFooter {...feed.pagination} />}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      onEndReached={feed.pagination.onEndReached}
       onEndReachedThreshold={1}
     />
   );
