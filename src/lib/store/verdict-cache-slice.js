@@ -1,11 +1,12 @@
 import { createSelector, createSlice, original } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 
+import { mergePages } from "@/lib/api/pagination";
 import { applyVerdictToCards, toVerdictCard, verdictsApi } from "@/lib/api/verdicts-api";
 
 // Together these limits keep the stored value under Android's 2 MB for one key.
 export const MAX_CARDS_IN_ALL = 100;
-export const MAX_CARDS_IN_CATEGORY = 40;
+const MAX_CARDS_IN_CATEGORY = 40;
 export const MAX_DETAIL_COUNT = 50;
 const MAX_DETAILS_JSON_LENGTH = 300_000;
 
@@ -21,10 +22,40 @@ function limitDetails(details) {
   });
 }
 
-/** Whether `cards` shows that the verdict was corrected after `detail` was saved. */
-function isSuperseded({ id, value, claimTitle, retraction }, cards) {
-  const card = cards.find((candidate) => candidate.id === id);
-  return card && !retraction && (card.value !== value || card.claimTitle !== claimTitle);
+/**
+ * Whether `verdict` would be among the refreshed `pages` of the category if it were still listed.
+ * Its absence from them then means that it was retracted or moved to another category.
+ */
+function isWithinPages(verdict, { categoryId, pages }) {
+  if (categoryId && verdict.categoryId !== categoryId) return false;
+  const { items, nextCursor } = pages.at(-1);
+  return !nextCursor || Date.parse(verdict.publishedAt) > Date.parse(items.at(-1)?.publishedAt);
+}
+
+/** Returns `cache` with the loaded `pages`, and without the saved copies that they contradict. */
+function applyPages(cache, { categoryId, pages, isRefresh }) {
+  const loadedCards = mergePages(pages);
+  const loadedCardsById = new Map(loadedCards.map((card) => [card.id, card]));
+  const isRemoved = (verdict) =>
+    isRefresh && !loadedCardsById.has(verdict.id) && isWithinPages(verdict, { categoryId, pages });
+
+  function isCurrent(detail) {
+    if (detail.retraction) return true;
+    const card = loadedCardsById.get(detail.id);
+    if (!card) return !isRemoved(detail);
+    return card.value === detail.value && card.claimTitle === detail.claimTitle;
+  }
+
+  const cardsByCategory = {};
+  for (const [key, cards] of Object.entries(cache.cardsByCategory)) {
+    cardsByCategory[key] = cards
+      .filter((card) => !isRemoved(card))
+      .map((card) => loadedCardsById.get(card.id) ?? card);
+  }
+  const maxCardCount = categoryId ? MAX_CARDS_IN_CATEGORY : MAX_CARDS_IN_ALL;
+  cardsByCategory[categoryId ?? ALL_CATEGORIES_KEY] = loadedCards.slice(0, maxCardCount);
+
+  return { ...cache, cardsByCategory, details: cache.details.filter(isCurrent) };
 }
 
 const { getVerdict, listCategories, listVerdicts } = verdictsApi.endpoints;
@@ -41,11 +72,14 @@ const verdictCacheSlice = createSlice({
         state.categories = copyWithStructuralSharing(original(state.categories), payload);
       })
       .addMatcher(listVerdicts.matchFulfilled, (state, { payload, meta }) => {
-        const categoryId = meta.arg.originalArgs;
-        const cards = payload.pages.flatMap((page) => page.items);
-        const maxCardCount = categoryId ? MAX_CARDS_IN_CATEGORY : MAX_CARDS_IN_ALL;
-        state.cardsByCategory[categoryId ?? ALL_CATEGORIES_KEY] = cards.slice(0, maxCardCount);
-        state.details = state.details.filter((detail) => !isSuperseded(detail, cards));
+        const cache = original(state);
+        const updatedCache = applyPages(cache, {
+          categoryId: meta.arg.originalArgs,
+          pages: payload.pages,
+          isRefresh: !meta.arg.direction,
+        });
+        // An unchanged cache is not written to storage again, as on every page past the limit.
+        return copyWithStructuralSharing(cache, updatedCache);
       })
       .addMatcher(getVerdict.matchFulfilled, (state, { payload: verdict }) => {
         const otherDetails = state.details.filter((detail) => detail.id !== verdict.id);

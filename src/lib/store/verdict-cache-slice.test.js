@@ -1,3 +1,5 @@
+import { subDays } from "date-fns/subDays";
+
 import { verdictsApi } from "@/lib/api/verdicts-api";
 import { buildVerdicts, createVerdictApi } from "@tests/reader/support";
 import { createTestStore } from "@tests/support/test-store";
@@ -5,6 +7,7 @@ import { createTestStore } from "@tests/support/test-store";
 import {
   MAX_CARDS_IN_ALL,
   MAX_DETAIL_COUNT,
+  selectCachedCard,
   selectCachedCards,
   selectCachedVerdict,
 } from "./verdict-cache-slice";
@@ -53,6 +56,15 @@ describe("the verdict cache", () => {
     expect(selectCachedVerdict(store.getState(), verdicts[0].id)).toBeUndefined();
   });
 
+  it("does not change on a page past its limit, so that nothing is written", async () => {
+    const store = await loadPages(buildVerdicts(200), 5);
+    const expected = store.getState().verdictCache;
+
+    await store.dispatch(listVerdicts.initiate(null, { direction: "forward" }));
+
+    expect(store.getState().verdictCache).toBe(expected);
+  });
+
   it("evicts the verdict that was opened first", async () => {
     const verdicts = buildVerdicts(MAX_DETAIL_COUNT + 1);
 
@@ -66,5 +78,53 @@ describe("the verdict cache", () => {
     const state = await openVerdicts(buildVerdicts(MAX_DETAIL_COUNT, { body: "ż".repeat(20_000) }));
 
     expect(Buffer.byteLength(JSON.stringify(state.verdictCache))).toBeLessThan(1_000_000);
+  });
+});
+
+describe("a refreshed list", () => {
+  /** Saves the first page of 30 daily Health verdicts, and the detail of the one at `index`. */
+  async function saveVerdict(index) {
+    const verdicts = buildVerdicts(30, { categoryId: "health" }).map((verdict, ageInDays) => ({
+      ...verdict,
+      publishedAt: subDays(verdict.publishedAt, ageInDays).toISOString(),
+    }));
+    const { store } = await createTestStore({ api: createVerdictApi(verdicts) });
+    await store.dispatch(listVerdicts.initiate("health"));
+    await store.dispatch(getVerdict.initiate(verdicts[index].id));
+    return { store, verdict: verdicts[index] };
+  }
+
+  it("removes every saved copy of a verdict that has left it", async () => {
+    const { store, verdict } = await saveVerdict(3);
+
+    verdict.retraction = { reason: "The source was forged." };
+    await store.dispatch(listVerdicts.initiate(null));
+
+    expect(selectCachedCard(store.getState(), verdict.id)).toBeUndefined();
+  });
+
+  it("updates the saved card in another list", async () => {
+    const { store, verdict } = await saveVerdict(3);
+
+    verdict.value = "true";
+    await store.dispatch(listVerdicts.initiate(null));
+
+    expect(selectCachedCards(store.getState(), "health")[3].value).toBe("true");
+  });
+
+  it("keeps a saved verdict that is older than its last card", async () => {
+    const { store, verdict } = await saveVerdict(25);
+
+    await store.dispatch(listVerdicts.initiate(null));
+
+    expect(selectCachedVerdict(store.getState(), verdict.id)).toEqual(verdict);
+  });
+
+  it("keeps a saved verdict of another category", async () => {
+    const { store, verdict } = await saveVerdict(3);
+
+    await store.dispatch(listVerdicts.initiate("economy"));
+
+    expect(selectCachedVerdict(store.getState(), verdict.id)).toEqual(verdict);
   });
 });
