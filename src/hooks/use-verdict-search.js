@@ -14,6 +14,11 @@ const DEBOUNCE_MS = 250;
 const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 2048;
 
+/** Whether one query is the other with characters added at its end. */
+function isContinuation(query, otherQuery) {
+  return query.startsWith(otherQuery) || otherQuery.startsWith(query);
+}
+
 /**
  * Searches while `text` is typed: on the server, or in the saved verdicts when that fails.
  * `status` is "idle", "loading", "error" or "success".
@@ -24,10 +29,12 @@ export function useVerdictSearch(text) {
   const query = useDebouncedValue(typedQuery, DEBOUNCE_MS);
   const hasQuery = query.length >= MIN_QUERY_LENGTH;
 
-  // `data` keeps the previous query's results on screen until the next ones arrive.
   const { data, error, isError, isFetching, refetch } = useSearchVerdictsQuery(
     hasQuery && isOnline ? query : skipToken,
+    { refetchOnFocus: true },
   );
+  // The previous results stay while typing goes on, but never stand under an unrelated claim.
+  const results = data && isContinuation(query, data.text) ? data : undefined;
   const staleReason = getStaleReason({ isOnline, error: isError ? error : null });
 
   const savedVerdicts = useSelector(selectSearchableVerdicts);
@@ -36,8 +43,8 @@ export function useVerdictSearch(text) {
     [staleReason, hasQuery, savedVerdicts, query],
   );
 
-  const cards = savedCards ?? data?.items ?? [];
-  const totalCount = savedCards?.length ?? data?.totalCount ?? cards.length;
+  const cards = savedCards ?? results?.items ?? [];
+  const totalCount = savedCards?.length ?? results?.totalCount ?? cards.length;
 
   function getStatus() {
     if (typedQuery.length < MIN_QUERY_LENGTH) return "idle";

@@ -48,6 +48,26 @@ describe("Search", () => {
     expect(actual).toEqual(["turbines"]);
   });
 
+  it("keeps the results while a longer query loads", async () => {
+    const { api } = await renderSearch();
+    await searchFor("turb");
+    api.on("GET /verdicts", () => new Promise(() => {}));
+
+    await searchFor("turbines");
+
+    expect(screen.getByText("Wind turbines kill most birds")).toBeOnTheScreen();
+  });
+
+  it("hides the results while an unrelated query loads", async () => {
+    const { api } = await renderSearch();
+    await searchFor("turbines");
+    api.on("GET /verdicts", () => new Promise(() => {}));
+
+    await searchFor("https://news.example/flood");
+
+    expect(screen.queryByText("Wind turbines kill most birds")).not.toBeOnTheScreen();
+  });
+
   it("says when only the best results are shown", async () => {
     await renderSearch(buildVerdicts(70));
 

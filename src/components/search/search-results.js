@@ -94,7 +94,7 @@ function ResultList({ search: { query, cards, totalCount, isFetching }, onStartR
       cards={cards}
       ListHeaderComponent={<ListHeading label={heading} isBusy={isFetching} />}
       ListFooterComponent={
-        <Card tone="link" className="gap-1">
+        <Card tone="link" className="mt-2.5 gap-1">
           <Text variant="strong">{t("verdicts.search.promptTitle")}</Text>
           <Text color="foreground-muted">{t("verdicts.search.promptMessage")}</Text>
           <Button

@@ -72,6 +72,7 @@ export const verdictsApi = baseApi.injectEndpoints({
 
     searchVerdicts: build.query({
       query: (text) => ({ url: "/verdicts", params: { q: text, limit: SEARCH_LIMIT } }),
+      transformResponse: (response, _meta, text) => ({ ...response, text }),
       providesTags: ["Verdict"],
     }),
 
