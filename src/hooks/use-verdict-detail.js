@@ -25,6 +25,6 @@ export function useVerdictDetail(id) {
     isNotFound,
     loadError: isError ? error : null,
     staleReason: verdict ? getStaleReason({ isOnline, error }) : null,
-    retry: () => void refetch(),
+    refetch,
   };
 }

@@ -4,7 +4,14 @@ import { staffSessionStarted } from "@/lib/store/staff-session-slice";
 import { buildVerdict } from "@tests/support/fixtures";
 import { renderApp } from "@tests/support/render-app";
 
-import { buildVerdicts, createVerdictApi, pressByRole, pressText, restartOffline } from "./support";
+import {
+  buildVerdicts,
+  createVerdictApi,
+  pressByRole,
+  pressText,
+  pullToRefresh,
+  restartOffline,
+} from "./support";
 
 const RETRACTION = { reason: "The source was forged.", createdAt: "2025-03-09T12:00:00Z" };
 
@@ -115,6 +122,31 @@ describe("Verdict detail", () => {
 
     expect(services.linking.openUrl).toHaveBeenCalledWith(publisher.url);
     expect(screen.queryByText("What we found")).not.toBeOnTheScreen();
+  });
+
+  it("says that the source of an imported verdict is the full review", async () => {
+    const publisher = { name: "Example Checks", url: "https://checks.example" };
+    const sources = [{ title: "checks.example", url: "https://checks.example/reviews/1" }];
+    await renderVerdict(buildVerdict({ publisher, sources }));
+
+    expect(screen.getByRole("link", { name: /Read the full review/ })).toBeOnTheScreen();
+  });
+
+  it("loads a correction on pull to refresh", async () => {
+    const verdict = buildVerdict();
+    await renderVerdict(verdict);
+
+    verdict.value = "misleading";
+    await pullToRefresh();
+
+    expect(screen.getByText("Misleading")).toBeOnTheScreen();
+  });
+
+  it("marks a long retracted claim above its text too", async () => {
+    const claimTitle = "Antibiotics cure the flu. ".repeat(10);
+    await renderVerdict(buildVerdict({ claimTitle, value: null, retraction: RETRACTION }));
+
+    expect(screen.getAllByText("Retracted")).toHaveLength(2);
   });
 
   it("shows a correction with its date", async () => {

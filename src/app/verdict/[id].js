@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { useSelector } from "react-redux";
 
-import { AppBar, IconButton, Screen, ScrollContent } from "@/components/ui";
+import { AppBar, IconButton, RefreshControl, Screen, ScrollContent } from "@/components/ui";
 import { StaleDataBanner } from "@/components/verdicts/stale-data-banner";
 import { VerdictDetail } from "@/components/verdicts/verdict-detail";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useShareVerdict } from "@/hooks/use-share-verdict";
 import { useVerdictDetail } from "@/hooks/use-verdict-detail";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
@@ -23,7 +24,7 @@ function VerdictActions({ verdict }) {
         <IconButton
           icon="edit-3"
           label={t("verdicts.detail.edit")}
-          onPress={() => router.push(`/staff/verdict/${verdict.id}`)}
+          onPress={() => router.navigate(`/staff/verdict/${verdict.id}`)}
         />
       ) : null}
       <IconButton
@@ -39,6 +40,7 @@ export default function VerdictScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
   const detail = useVerdictDetail(id);
+  const refreshProps = usePullToRefresh(detail.refetch);
 
   return (
     <Screen>
@@ -47,7 +49,7 @@ export default function VerdictScreen() {
         trailing={detail.verdict && <VerdictActions verdict={detail.verdict} />}
       />
       <StaleDataBanner reason={detail.staleReason} />
-      <ScrollContent>
+      <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
         <VerdictDetail detail={detail} />
       </ScrollContent>
     </Screen>

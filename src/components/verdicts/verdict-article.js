@@ -19,7 +19,7 @@ function LinkRow({ url, ...rowProps }) {
 }
 
 function ArticleHeader({
-  verdict: { claimTitle = "", value, categoryId, publishedAt, reportCount },
+  verdict: { claimTitle = "", value, retraction, categoryId, publishedAt, reportCount },
 }) {
   const { t } = useTranslation();
   const { getCategoryName } = useCategories();
@@ -34,9 +34,13 @@ function ArticleHeader({
   return (
     <View className="gap-1">
       <Text variant="meta">{metadata.filter(Boolean).join(" · ")}</Text>
-      {isLongClaim && value ? (
+      {isLongClaim && (value || retraction) ? (
         <View className="my-1">
-          <VerdictBadge value={value} />
+          {value ? (
+            <VerdictBadge value={value} />
+          ) : (
+            <Badge icon="slash" label={t("verdicts.detail.retracted")} />
+          )}
         </View>
       ) : null}
       <Text role="heading" selectable variant={isLongClaim ? "cardTitle" : "title"}>
@@ -92,9 +96,11 @@ function FindingsSection({ verdict: { body, publisher } }) {
   );
 }
 
-function SourcesSection({ verdict: { sources } }) {
+function SourcesSection({ verdict: { sources, publisher } }) {
   const { t } = useTranslation();
   if (!sources?.length) return null;
+  // The source of an imported verdict is the publisher's own review.
+  const untitledSubtitle = publisher ? t("verdicts.detail.fullReview") : null;
   return (
     <ListSection title={t("verdicts.detail.sources")}>
       {sources.map(({ title, url }, index) => {
@@ -105,7 +111,7 @@ function SourcesSection({ verdict: { sources } }) {
             icon="book-open"
             url={url}
             title={title || host}
-            subtitle={title && title !== host ? host : null}
+            subtitle={title && title !== host ? host : untitledSubtitle}
           />
         );
       })}

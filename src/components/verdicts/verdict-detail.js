@@ -26,7 +26,7 @@ function ArticleSkeleton({ hasHeader }) {
 }
 
 /** `detail` is the result of `useVerdictDetail`. */
-export function VerdictDetail({ detail: { verdict, card, isNotFound, loadError, retry } }) {
+export function VerdictDetail({ detail: { verdict, card, isNotFound, loadError, refetch } }) {
   const { t } = useTranslation();
 
   if (isNotFound) {
@@ -40,12 +40,8 @@ export function VerdictDetail({ detail: { verdict, card, isNotFound, loadError, 
     );
   }
   if (verdict) return <VerdictArticle verdict={verdict} />;
-  if (!card)
-    return loadError ? (
-      <ErrorState error={loadError} onRetry={retry} />
-    ) : (
-      <ArticleSkeleton hasHeader />
-    );
+  if (!card && loadError) return <ErrorState error={loadError} onRetry={refetch} />;
+  if (!card) return <ArticleSkeleton hasHeader />;
 
   // The saved card has the claim and its rating, which are shown without waiting for the rest.
   const publisher = card.publisherName ? { name: card.publisherName } : null;
@@ -57,7 +53,7 @@ export function VerdictDetail({ detail: { verdict, card, isNotFound, loadError, 
           tone="warning"
           title={t("verdicts.detail.loadFailed")}
           message={getErrorMessage(t, loadError)}
-          action={{ label: t("common.retry"), onPress: retry }}
+          action={{ label: t("common.retry"), onPress: () => refetch() }}
         />
       ) : (
         <ArticleSkeleton />
