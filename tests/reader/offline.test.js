@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { problem } from "@tests/support/fake-api";
 import { renderApp } from "@tests/support/render-app";
@@ -36,6 +37,17 @@ describe("saved verdicts", () => {
 
     expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
     expect(screen.getByText("Claim 40")).toBeOnTheScreen();
+  });
+
+  it("announces only the visible tab's banner when the connection drops", async () => {
+    const { services } = await renderApp({ api: createVerdictApi(buildVerdicts(1)) });
+    await pressByRole("tab", "Search");
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    act(() => services.network.setOnline(false));
+
+    const expected = [["Offline – searching saved verdicts"]];
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(expected);
   });
 
   it("filters the saved cards for a category that was never opened", async () => {

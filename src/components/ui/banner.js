@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -16,7 +17,9 @@ const DEFAULT_ICONS = {
 /** A tinted notice. With `isFullWidth` it is the one-line strip under the app bar. */
 export function Banner({ tone = "info", icon, title, message, action, isFullWidth = false }) {
   const isError = tone === "danger";
-  const isAnnounced = isError || tone === "warning" || isFullWidth || Boolean(title);
+  const isImportant = isError || tone === "warning" || isFullWidth || Boolean(title);
+  // Hidden tabs stay mounted, and their banners would all speak when the connection drops.
+  const isAnnounced = useIsFocused() && isImportant;
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join(". ") : null);
 
   return (
