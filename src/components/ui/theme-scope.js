@@ -19,7 +19,7 @@ const COLOR_VARIABLES = {
 export function ThemeScope({ scheme, children }) {
   return (
     <ColorSchemeContext value={scheme}>
-      <View className="flex-1" style={COLOR_VARIABLES[scheme]}>
+      <View className="flex-1 bg-background" style={COLOR_VARIABLES[scheme]}>
         {children}
       </View>
     </ColorSchemeContext>
