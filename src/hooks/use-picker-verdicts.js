@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
+import { getPagination, mergePages } from "@/lib/api/pagination";
 import { useListVerdictsInfiniteQuery, useSearchVerdictsQuery } from "@/lib/api/verdicts-api";
-import { getPagination, mergePages } from "@/lib/staff/pagination";
 
 const SEARCH_DELAY_MS = 250;
 

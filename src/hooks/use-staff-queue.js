@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
+import { getPagination, mergePages } from "@/lib/api/pagination";
 import { useListQueueInfiniteQuery } from "@/lib/api/staff-reports-api";
-import { getPagination, mergePages } from "@/lib/staff/pagination";
 
 /** Keeps waiting times current, and the queue too on a network that blocks WebSockets. */
 const POLLING_INTERVAL_MS = 60000;

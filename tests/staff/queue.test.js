@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 
 import { languageChanged } from "@/lib/store/settings-slice";
+import { addCleanup } from "@tests/support/cleanups";
 import { networkError } from "@tests/support/fake-api";
 import { advanceTime } from "@tests/support/render-app";
 
@@ -105,6 +106,16 @@ describe("live updates", () => {
     expect(await screen.findByText("Live")).toBeOnTheScreen();
     expect(sockets[0].url).toBe("wss://lakmus.example/staff/events");
     expect(sockets[0].sentMessages).toEqual([{ token: TOKEN }]);
+  });
+
+  it("shows the connection as a labeled icon with large text on a small phone", async () => {
+    const window = Dimensions.get("window");
+    Dimensions.set({ window: { ...window, width: 320, fontScale: 2 } });
+    addCleanup(() => act(() => Dimensions.set({ window })));
+
+    await renderQueue([]);
+
+    expect(screen.getByRole("img", { name: "Connecting" })).toBeOnTheScreen();
   });
 
   it("shows a new report after an event", async () => {

@@ -1,8 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 
-import { CardSeparator, NextPageFooter } from "@/components/staff/shared/list-parts";
-import { EmptyState, ErrorState, RefreshControl, useListContentStyle } from "@/components/ui";
+import { CardList, EmptyState, ErrorState, NextPageFooter, RefreshControl } from "@/components/ui";
 import { VerdictCardSkeletons } from "@/components/verdicts/verdict-card";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
@@ -21,7 +19,6 @@ const EMPTY_ICONS = {
 export function QueueList({ status, queue }) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useDateFormat();
-  const contentStyle = useListContentStyle();
   const { rows, fetchedAt, error, refetch, pagination } = queue;
   const refreshProps = usePullToRefresh(refetch);
 
@@ -32,8 +29,8 @@ export function QueueList({ status, queue }) {
   }
 
   function renderEmptyState() {
-    if (!rows)
-      return error ? <ErrorState error={error} onRetry={refetch} /> : <VerdictCardSkeletons />;
+    if (!rows && error) return <ErrorState error={error} onRetry={refetch} />;
+    if (!rows) return <VerdictCardSkeletons />;
     return (
       <EmptyState
         icon={EMPTY_ICONS[status]}
@@ -44,18 +41,14 @@ export function QueueList({ status, queue }) {
   }
 
   return (
-    <FlashList
+    <CardList
+      hasTopMargin={false}
       data={rows}
-      keyExtractor={({ id }) => id}
       renderItem={({ item }) => <QueueCard row={item} timeLabel={formatTimeLabel(item)} />}
-      ItemSeparatorComponent={CardSeparator}
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={<NextPageFooter {...pagination} />}
       onEndReached={pagination.onEndReached}
       refreshControl={<RefreshControl {...refreshProps} />}
-      // The list would otherwise insert a more urgent row above the top of the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...contentStyle, paddingTop: 2, flexGrow: 1 }}
     />
   );
 }

@@ -1,24 +1,21 @@
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
+  CardList,
   ContentColumn,
   EmptyState,
   ErrorState,
+  NextPageFooter,
   SearchField,
-  useListContentStyle,
 } from "@/components/ui";
 import { VerdictCard, VerdictCardSkeletons } from "@/components/verdicts/verdict-card";
 import { usePickerVerdicts } from "@/hooks/use-picker-verdicts";
 
-import { CardSeparator, NextPageFooter } from "./list-parts";
-
 /** Lists the published verdicts, newest first, or those that match a search. */
 export function VerdictPicker({ onSelect }) {
   const { t } = useTranslation();
-  const contentStyle = useListContentStyle();
   const [text, setText] = useState("");
   const { verdicts, searchText, error, refetch, pagination } = usePickerVerdicts(text);
 
@@ -44,19 +41,14 @@ export function VerdictPicker({ onSelect }) {
           placeholder={t("staff.picker.placeholder")}
         />
       </ContentColumn>
-      <FlashList
+      <CardList
+        hasTopMargin={false}
         key={searchText}
         data={verdicts}
-        keyExtractor={({ id }) => id}
         renderItem={renderItem}
-        ItemSeparatorComponent={CardSeparator}
         ListEmptyComponent={renderEmptyState()}
         ListFooterComponent={<NextPageFooter {...pagination} />}
         onEndReached={pagination.onEndReached}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
       />
     </View>
   );
