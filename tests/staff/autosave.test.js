@@ -6,7 +6,6 @@ import { advanceTime } from "@tests/support/render-app";
 
 import {
   buildReport,
-  buildSession,
   buildVerdictVersion,
   COLLEAGUE,
   createReportApi,
@@ -15,6 +14,7 @@ import {
   getBodies,
   press,
   renderStaffApp,
+  signInAs,
 } from "./support";
 
 jest.mock("expo-clipboard");
@@ -48,13 +48,6 @@ function loseNextResponse({ api, report }) {
     isLost = true;
     return networkError("timeout");
   });
-}
-
-async function signInAs(api, user) {
-  api.on("POST /staff/session", buildSession(user)).on("GET /staff/session", user);
-  await fillField("E-mail", "member@team.example");
-  await fillField("Password", "a long password");
-  await press("Sign in");
 }
 
 const expectTitle = async (title) =>

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
+import { BackHandler } from "react-native";
 
 import { createTestServices } from "@tests/services";
 import { networkError, problem, reply } from "@tests/support/fake-api";
@@ -98,6 +99,18 @@ describe("sign-in", () => {
     expect(app.getPathname()).toBe("/settings");
   });
 
+  it("goes back to Settings from a report's link with Android's back button", async () => {
+    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+    const app = await renderSignIn(buildSession(), { url: "/staff/report/any" });
+    const listeners = addEventListener.mock.calls.map(([, listener]) => listener).reverse();
+    addEventListener.mockRestore();
+
+    act(() => listeners.some((listener) => listener()));
+    await advanceTime(100);
+
+    expect(app.getPathname()).toBe("/settings");
+  });
+
   it("continues to the report that a link named", async () => {
     const report = buildReport();
     const url = `/staff/report/${report.id}`;
@@ -157,6 +170,19 @@ describe("a refused token", () => {
     expect(dumpStorage(services.secureStorage)).not.toContain(TOKEN);
   });
 
+  it("removes the phone's copy of a draft that the server holds", async () => {
+    const report = buildReport({ status: "in_review", assignee: EXPERT });
+    const url = `/staff/report/${report.id}/verdict`;
+    const { services, sockets } = await renderStaffApp({ url, api: createReportApi(report) });
+    await fillField("Claim title", "Saved claim");
+    await press("Save");
+
+    act(() => sockets[0].closeFromServer(4401));
+    await advanceTime(1000);
+
+    expect(dumpStorage(services.storage)).not.toContain("Saved claim");
+  });
+
   it("ends the session when the socket closes with 4401", async () => {
     const { sockets } = await renderStaffApp();
 
@@ -204,7 +230,7 @@ describe("sign-out", () => {
 
     await press("Account and team");
     await press("Sign out");
-    expect(screen.getByText(/The text of 1 verdict is only on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/1 unsent verdict or reason is only on this phone/)).toBeOnTheScreen();
     await press("Sign out");
     await advanceTime(1000);
 

@@ -4,7 +4,11 @@ import { isReportOpen } from "@/lib/staff/review";
 import { duplicateSelectionDiscarded } from "@/lib/store/duplicate-selections-slice";
 import { reviewActionCompleted } from "@/lib/store/staff-activity-slice";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
-import { selectEditKey, verdictEditDiscarded } from "@/lib/store/verdict-edits-slice";
+import {
+  reasonDiscarded,
+  selectEditKey,
+  verdictEditDiscarded,
+} from "@/lib/store/verdict-edits-slice";
 
 /** Shows `changes` in the cached report without waiting for the refetch. */
 export function updateCachedReport(reportId, changes) {
@@ -22,8 +26,10 @@ export function completeReviewAction({ reportId, action, result, changes }) {
     dispatch(reviewActionCompleted({ reportId, action, isFinal, reportCount, skippedCount }));
     dispatch(updateCachedReport(reportId, changes));
     if (isFinal) {
+      const editKey = selectEditKey(getState(), reportId);
       dispatch(duplicateSelectionDiscarded(reportId));
-      dispatch(verdictEditDiscarded(selectEditKey(getState(), reportId)));
+      dispatch(verdictEditDiscarded(editKey));
+      dispatch(reasonDiscarded(editKey));
     }
     if (changes.status === "verified") dispatch(baseApi.util.invalidateTags(["Verdict"]));
   };

@@ -10,6 +10,7 @@ import {
   staffSignedOut,
   staffTokenRefused,
 } from "@/lib/store/staff-session-slice";
+import { synchronizedEditsDiscarded } from "@/lib/store/verdict-edits-slice";
 
 const STORAGE_KEY = "lakmus.staffSession.v1";
 
@@ -62,10 +63,11 @@ export function signOutStaff() {
   };
 }
 
-/** Removes the token, the cached staff responses and the cached screenshots. */
+/** Removes the token, and every report, screenshot and draft that the server also holds. */
 export function clearStaffData() {
   return async (dispatch, _getState, { crashReporter, secureStorage }) => {
     dispatch(staffApi.util.resetApiState());
+    dispatch(synchronizedEditsDiscarded());
     await Promise.all([
       secureStorage.removeItem(STORAGE_KEY),
       Image.clearMemoryCache(),

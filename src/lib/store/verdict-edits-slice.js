@@ -12,7 +12,11 @@ import { selectStaffUser, staffSignedOut } from "@/lib/store/staff-session-slice
  * @property {boolean} isSynchronized Whether `baseVersion` holds `fields`.
  * @property {object | null} unconfirmedInput A request body whose response has not arrived.
  */
-const initialState = { editsByKey: {} };
+const initialState = {
+  editsByKey: {},
+  // The unsent reason of a rejection or a retraction, under the same keys.
+  reasonsByKey: {},
+};
 
 const verdictEditsSlice = createSlice({
   name: "verdictEdits",
@@ -39,13 +43,32 @@ const verdictEditsSlice = createSlice({
     verdictEditDiscarded(state, { payload: editKey }) {
       delete state.editsByKey[editKey];
     },
+    synchronizedEditsDiscarded(state) {
+      for (const [editKey, edit] of Object.entries(state.editsByKey)) {
+        if (edit.isSynchronized) delete state.editsByKey[editKey];
+      }
+    },
+    reasonEdited(state, { payload: { editKey, reason } }) {
+      if (reason.trim()) state.reasonsByKey[editKey] = reason;
+      else delete state.reasonsByKey[editKey];
+    },
+    reasonDiscarded(state, { payload: editKey }) {
+      delete state.reasonsByKey[editKey];
+    },
   },
   extraReducers: (builder) => builder.addCase(staffSignedOut, () => initialState),
 });
 
 export const verdictEditsReducer = verdictEditsSlice.reducer;
-export const { verdictEditDiscarded, verdictEdited, verdictEditSaved, verdictEditSent } =
-  verdictEditsSlice.actions;
+export const {
+  reasonDiscarded,
+  reasonEdited,
+  synchronizedEditsDiscarded,
+  verdictEditDiscarded,
+  verdictEdited,
+  verdictEditSaved,
+  verdictEditSent,
+} = verdictEditsSlice.actions;
 
 export const selectEditKey = (state, subjectId) => `${selectStaffUser(state)?.id}:${subjectId}`;
 
@@ -55,5 +78,8 @@ export const selectVerdictEdit = (state, editKey) => state.verdictEdits.editsByK
 export const selectHasUnsavedEdit = (state, subjectId) =>
   selectVerdictEdit(state, selectEditKey(state, subjectId))?.isSynchronized === false;
 
-export const selectUnsavedEditCount = (state) =>
-  Object.values(state.verdictEdits.editsByKey).filter((edit) => !edit.isSynchronized).length;
+export const selectReason = (state, editKey) => state.verdictEdits.reasonsByKey[editKey] ?? "";
+
+export const selectUnsentTextCount = ({ verdictEdits: { editsByKey, reasonsByKey } }) =>
+  Object.values(editsByKey).filter((edit) => !edit.isSynchronized).length +
+  Object.keys(reasonsByKey).length;

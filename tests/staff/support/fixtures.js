@@ -44,12 +44,13 @@ export function buildQueuePage(items, nextCursor = null) {
   return { items, nextCursor, countsByStatus };
 }
 
-export function buildDuplicates(count) {
+export function buildDuplicates(count, overrides = {}) {
   return Array.from({ length: count }, (_, index) =>
     buildReport({
       refCode: `DUP${index}`,
       question: `Duplicate question ${index}`,
       description: "",
+      ...overrides,
     }),
   );
 }

@@ -100,4 +100,11 @@ export async function fillField(label, text) {
   await advanceTime(0);
 }
 
+export async function signInAs(api, user) {
+  api.on("POST /staff/session", buildSession(user)).on("GET /staff/session", user);
+  await fillField("E-mail", "member@team.example");
+  await fillField("Password", "a long password");
+  await press("Sign in");
+}
+
 export const getBodies = (api, route) => api.getRequests(route).map(({ body }) => body);

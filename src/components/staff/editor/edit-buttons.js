@@ -2,7 +2,8 @@ import { setStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ConfirmationDialog } from "@/components/ui";
+import { DiscardDialog } from "@/components/staff/shared/discard-guard";
+import { Button } from "@/components/ui";
 import { useToast } from "@/hooks/use-toast";
 import { navigateBack } from "@/lib/navigation";
 import { formatVerdictText } from "@/lib/staff/verdict-form";
@@ -41,14 +42,8 @@ export function DiscardEditButton({ edit }) {
         onPress={() => setIsConfirming(true)}
         className="grow"
       />
-      <ConfirmationDialog
+      <DiscardDialog
         isOpen={isConfirming}
-        isDestructive
-        icon="trash-2"
-        title={t("staff.discard.title")}
-        message={t("staff.discard.message")}
-        confirmLabel={t("staff.discard.confirm")}
-        cancelLabel={t("staff.discard.cancel")}
         onConfirm={discardEdit}
         onCancel={() => setIsConfirming(false)}
       />

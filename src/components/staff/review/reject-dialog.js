@@ -8,6 +8,7 @@ export function RejectDialog({ report, reportCount, ...props }) {
   const { t } = useTranslation();
   return (
     <ReasonDialog
+      subjectId={report.id}
       icon="slash"
       title={t("staff.reject.title", { count: reportCount })}
       message={t("staff.reject.message", { count: reportCount })}

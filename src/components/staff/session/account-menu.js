@@ -16,13 +16,13 @@ import { useToast } from "@/hooks/use-toast";
 import { isEditor } from "@/lib/staff/review";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
 import { signOutStaff } from "@/lib/store/staff-session-thunks";
-import { selectUnsavedEditCount } from "@/lib/store/verdict-edits-slice";
+import { selectUnsentTextCount } from "@/lib/store/verdict-edits-slice";
 
 function SignOutDialog({ isOpen, onCancel }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showToast = useToast();
-  const unsavedEditCount = useSelector(selectUnsavedEditCount);
+  const unsentTextCount = useSelector(selectUnsentTextCount);
 
   async function signOut() {
     const isRevoked = await dispatch(signOutStaff());
@@ -32,7 +32,7 @@ function SignOutDialog({ isOpen, onCancel }) {
   return (
     <ConfirmationDialog
       isOpen={isOpen}
-      isDestructive={unsavedEditCount > 0}
+      isDestructive={unsentTextCount > 0}
       icon="log-out"
       title={t("staff.signOut.title")}
       message={t("staff.signOut.message")}
@@ -40,8 +40,8 @@ function SignOutDialog({ isOpen, onCancel }) {
       onConfirm={signOut}
       onCancel={onCancel}
     >
-      {unsavedEditCount > 0 ? (
-        <Banner tone="warning" message={t("staff.signOut.unsaved", { count: unsavedEditCount })} />
+      {unsentTextCount > 0 ? (
+        <Banner tone="warning" message={t("staff.signOut.unsaved", { count: unsentTextCount })} />
       ) : null}
     </ConfirmationDialog>
   );
@@ -55,7 +55,7 @@ export function AccountMenu() {
 
   function openScreen(path) {
     closeSheet();
-    router.push(path);
+    router.navigate(path);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { BackHandler, View } from "react-native";
 import { useDispatch } from "react-redux";
 
 import { EMAIL_INPUT_PROPS, FormField, PasswordField } from "@/components/staff/shared/staff-field";
@@ -9,6 +10,10 @@ import { AppBar, Banner, FormLayout, IconTile, Screen, Text } from "@/components
 import { useStaffForm } from "@/hooks/use-staff-form";
 import { useCreateSessionMutation } from "@/lib/api/staff-accounts-api";
 import { startStaffSession } from "@/lib/store/staff-session-thunks";
+
+function returnToSettings() {
+  router.dismissTo("/settings");
+}
 
 export function SignInScreen({ hasSessionExpired }) {
   const { t } = useTranslation();
@@ -20,12 +25,18 @@ export function SignInScreen({ hasSessionExpired }) {
     onSuccess: (session) => dispatch(startStaffSession(session)),
   });
 
+  // Going back by one screen would show this form again, in place of the staff screen below.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      returnToSettings();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Screen>
-      <AppBar
-        title={t("staff.signIn.title")}
-        onLeadingPress={() => router.dismissTo("/settings")}
-      />
+      <AppBar title={t("staff.signIn.title")} onLeadingPress={returnToSettings} />
       <FormLayout
         actions={<SubmitActions form={form} icon="log-in" label={t("staff.signIn.submit")} />}
       >

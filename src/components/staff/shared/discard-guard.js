@@ -5,23 +5,37 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmationDialog } from "@/components/ui";
 
-/** While `isActive`, asks before the screen is left by a button, a swipe or Android's back. */
-export function DiscardGuard({ isActive }) {
+export function DiscardDialog(props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
-
   return (
     <ConfirmationDialog
-      isOpen={blockedAction !== null}
       isDestructive
       icon="trash-2"
       title={t("staff.discard.title")}
       message={t("staff.discard.message")}
       confirmLabel={t("staff.discard.confirm")}
       cancelLabel={t("staff.discard.cancel")}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      {...props}
+    />
+  );
+}
+
+/** While `isActive`, asks before the screen is left by a button, a swipe or Android's back. */
+export function DiscardGuard({ isActive, onDiscard }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  function discardAndLeave() {
+    setBlockedAction(null);
+    onDiscard?.();
+    navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <DiscardDialog
+      isOpen={blockedAction !== null}
+      onConfirm={discardAndLeave}
       onCancel={() => setBlockedAction(null)}
     />
   );

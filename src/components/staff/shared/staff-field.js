@@ -42,7 +42,7 @@ export function StaffField({ name, errorCode, value, labelAccessory, ...props })
 }
 
 /** A StaffField bound to a form of useStaffForm. `rule` names its rule when `name` does not. */
-export function FormField({ form, name, rule = name, nextField, ...props }) {
+export function FormField({ form, name, rule = name, nextField, onChangeText, ...props }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -55,13 +55,18 @@ export function FormField({ form, name, rule = name, nextField, ...props }) {
     ? { returnKeyType: "next", onSubmitEditing: () => form.setFocus(nextField) }
     : { returnKeyType: "go", onSubmitEditing: form.submit };
 
+  function changeText(text) {
+    onChange(text);
+    onChangeText?.(text);
+  }
+
   return (
     <StaffField
       ref={ref}
       name={rule}
       value={value}
       errorCode={fieldState.error?.message}
-      onChangeText={onChange}
+      onChangeText={changeText}
       onBlur={onBlur}
       {...(!props.multiline && { ...returnKeyProps, submitBehavior: "submit" })}
       {...props}

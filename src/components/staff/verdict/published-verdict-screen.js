@@ -61,7 +61,7 @@ export function PublishedVerdictScreen({ verdict, query }) {
   const [retractVerdict] = useRetractVerdictMutation();
   const [isRetracting, setIsRetracting] = useState(false);
   const canCorrect = verdict.canCorrect && !retraction;
-  const openEditor = () => router.push(`${getStaffVerdictPath(current.id)}/correct`);
+  const openEditor = () => router.navigate(`${getStaffVerdictPath(current.id)}/correct`);
 
   return (
     <Screen>
@@ -122,6 +122,7 @@ export function PublishedVerdictScreen({ verdict, query }) {
       ) : null}
       <ReasonDialog
         isOpen={isRetracting}
+        subjectId={current.id}
         icon="slash"
         title={t("staff.retraction.title")}
         message={t("staff.retraction.message")}

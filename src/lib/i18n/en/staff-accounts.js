@@ -6,15 +6,15 @@ export const staffAccounts = {
     submit: "Sign in",
     forgotPassword: "Forgot your password? Ask an editor to reset it.",
     expiredTitle: "Your session has ended",
-    expiredMessage: "Sign in to carry on. Any verdict you were writing is still on this phone.",
+    expiredMessage: "Sign in to carry on. Anything you were writing is still on this phone.",
   },
   signOut: {
     action: "Sign out",
     title: "Sign out?",
     message:
       "Reports and their screenshots will be removed from this phone. Saved drafts stay on the server.",
-    unsaved_one: "The text of {{count}} verdict is only on this phone and will be lost.",
-    unsaved_other: "The text of {{count}} verdicts is only on this phone and will be lost.",
+    unsaved_one: "{{count}} unsent verdict or reason is only on this phone and will be lost.",
+    unsaved_other: "{{count}} unsent verdicts or reasons are only on this phone and will be lost.",
     done: "Signed out",
     doneOnPhoneOnly: "Signed out on this phone. The server couldn't be reached.",
   },
