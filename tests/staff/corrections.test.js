@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { problem } from "@tests/support/fake-api";
+import { networkError, problem } from "@tests/support/fake-api";
 
 import {
   buildVerdictVersion,
@@ -108,6 +108,21 @@ describe("a correction", () => {
     expect(getBodies(api, CORRECT_ROUTE).map(({ version }) => version)).toEqual([7, 8]);
   });
 
+  it("is not published twice after its response was lost", async () => {
+    const app = await renderVerdict();
+    app.api.on(CORRECT_ROUTE, () => {
+      app.verdict.current = { ...app.verdict.current, version: 8, value: "misleading" };
+      app.verdict.corrections = [{ note: NOTE, createdAt: "2025-03-05T12:00:00Z" }];
+      return networkError("timeout");
+    });
+    await writeCorrection();
+
+    await publishCorrection();
+
+    expect(await screen.findByText("Correction published")).toBeOnTheScreen();
+    expect(app.getPathname()).toBe(app.url);
+  });
+
   it("is not offered for another member's verdict", async () => {
     await renderVerdict({ canCorrect: false });
 
@@ -149,6 +164,17 @@ describe("a retraction", () => {
 
     expect(screen.getByText("Reason required")).toBeOnTheScreen();
     expect(api.getRequests(RETRACT_ROUTE)).toEqual([]);
+  });
+
+  it("keeps its reason after a kill", async () => {
+    const app = await renderVerdict({ user: EDITOR });
+    await press("Retract");
+    await fillField("Reason", "The source was withdrawn.");
+
+    await app.restart({ url: app.url });
+    await press("Retract");
+
+    expect(screen.getByLabelText("Reason")).toHaveDisplayValue("The source was withdrawn.");
   });
 
   it("replaces the rating and the actions with its reason", async () => {

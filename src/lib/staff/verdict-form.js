@@ -42,7 +42,7 @@ export function getSavedDraft(report) {
 }
 
 /** @param {Schemas["VerdictVersion"]} verdict */
-export function toVerdictFields(verdict) {
+function toVerdictFields(verdict) {
   const entries = DRAFT_FIELDS.map((field) => [field, verdict[field]]);
   return { ...Object.fromEntries(entries), correctionNote: "" };
 }
@@ -78,6 +78,19 @@ export function findChangedFields(first, second) {
   return DRAFT_FIELDS.filter(
     (field) => JSON.stringify(firstInput[field]) !== JSON.stringify(secondInput[field]),
   );
+}
+
+/**
+ * Whether the verdict `published` holds the text of `fields`. Publishing gives a source without a
+ * title its host and removes tracking from the link, so those two are not compared.
+ */
+export function isTextPublished(fields, published) {
+  const omitRewrittenParts = (verdict) => ({
+    ...verdict,
+    sources: verdict.sources.map(({ url }) => ({ title: "", url })),
+    checkedUrl: "",
+  });
+  return findChangedFields(omitRewrittenParts(fields), omitRewrittenParts(published)).length === 0;
 }
 
 /** Returns the error codes that block publishing, keyed by the API's field paths. */

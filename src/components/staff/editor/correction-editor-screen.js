@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppBar, Button, FormLayout, Screen } from "@/components/ui";
@@ -9,7 +9,7 @@ import { useVerdictPublishing } from "@/hooks/use-verdict-publishing";
 import { useVerdictValidation } from "@/hooks/use-verdict-validation";
 import { useCorrectVerdictMutation } from "@/lib/api/staff-verdicts-api";
 import { getStaffVerdictPath } from "@/lib/staff/routes";
-import { toArticle, toVerdictInput } from "@/lib/staff/verdict-form";
+import { isTextPublished, toArticle, toVerdictInput } from "@/lib/staff/verdict-form";
 
 import { ConflictSheet } from "./conflict-sheet";
 import { CopyTextButton, DiscardEditButton } from "./edit-buttons";
@@ -35,6 +35,22 @@ export function CorrectionEditorScreen({ verdict }) {
   const validation = useVerdictValidation(edit.fields, { isCorrection: true });
   const correctionNote = edit.fields.correctionNote.trim();
 
+  function completeCorrection() {
+    edit.discard();
+    showToast({ tone: "success", message: t("staff.correction.published") });
+    router.dismissTo(getStaffVerdictPath(current.id));
+  }
+
+  // The newer version is this correction when the response to its request was lost.
+  const isAlreadyPublished =
+    edit.hasConflict &&
+    corrections.at(-1)?.note === correctionNote &&
+    isTextPublished(edit.fields, current);
+  const onAlreadyPublished = useEffectEvent(completeCorrection);
+  useEffect(() => {
+    if (isAlreadyPublished) onAlreadyPublished();
+  }, [isAlreadyPublished]);
+
   const publishing = useVerdictPublishing({
     edit,
     validation,
@@ -46,11 +62,7 @@ export function CorrectionEditorScreen({ verdict }) {
         version: edit.version,
         correctionNote,
       }),
-    onPublished() {
-      edit.discard();
-      showToast({ tone: "success", message: t("staff.correction.published") });
-      router.dismissTo(getStaffVerdictPath(current.id));
-    },
+    onPublished: completeCorrection,
   });
 
   function createPreview() {
