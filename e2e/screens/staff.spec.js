@@ -135,6 +135,8 @@ scene(
 
     await staff.getButton("staff.link.openPicker").scrollIntoViewIfNeeded();
     await capture("similar");
+    await staff.getText("staff.review.submittedUrl").scrollIntoViewIfNeeded();
+    await capture("details");
     await staff.pressButton("staff.link.openPicker");
     await page.getByRole("searchbox").fill("lightning");
     await expect(page.getByRole("button", { name: /lightning/i }).first()).toBeVisible();
@@ -154,6 +156,30 @@ scene(
     await capture("linked");
   },
 );
+
+scene("staff-arrivals", async ({ page, t, capture, api, createStaff, signIn }) => {
+  const staff = createStaffScreens(page, t);
+  const [question, ...laterQuestions] = QUESTIONS;
+  await api.submitReport({ url: PUBLICATION_URL, question });
+  await signIn(await createStaff());
+  await staff.pressRow(question);
+  await expect(staff.getButton("staff.assignment.assign")).toBeEnabled();
+  for (const laterQuestion of laterQuestions) {
+    await api.submitReport({ url: PUBLICATION_URL, question: laterQuestion });
+  }
+  const count = laterQuestions.length;
+  await expect(staff.getText("staff.duplicates.arrived", { count })).toBeVisible();
+  await capture();
+
+  await staff.pressButton("staff.editor.title");
+  await staff.fillVerdict({ category: SCIENCE });
+  await staff.pressButton("staff.publish.action");
+  await capture("confirmation");
+
+  await staff.pressDialogButton("staff.duplicates.showNew", { count });
+  await expect(staff.getButton("staff.duplicates.tickNew", { count })).toBeVisible();
+  await capture("list");
+});
 
 scene("staff-notices", async ({ page, t, capture, api, createStaff, signIn }) => {
   const staff = createStaffScreens(page, t);

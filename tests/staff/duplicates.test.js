@@ -10,6 +10,7 @@ import {
   buildReport,
   COLLEAGUE,
   createReportApi,
+  EXPERT,
   getBodies,
   press,
   renderStaffApp,
@@ -144,17 +145,75 @@ it("allows no action until the duplicates have loaded", async () => {
   expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
 });
 
-it("adds a duplicate that arrives while the report is open", async () => {
-  const duplicates = buildDuplicates(1);
-  const { api, report, sockets } = await renderGroup(duplicates);
-  duplicates.push(buildReport());
-  report.duplicateCount = 2;
+it("leaves out the caller's reports in review when acting on a received one", async () => {
+  const [free, own] = buildDuplicates(2);
+  const { api } = await renderGroup([free, { ...own, status: "in_review", assignee: EXPERT }]);
 
-  act(() => sockets[0].accept());
-  await screen.findByText("One verdict can answer them all");
   await press("Assign to me");
 
-  expect(getAssignedIds(api)).toEqual(getIds(duplicates));
+  expect(getAssignedIds(api)).toEqual([free.id]);
+});
+
+describe("a duplicate that arrives after the report was opened", () => {
+  async function renderArrival(duplicates) {
+    const app = await renderGroup(duplicates);
+    duplicates.push(buildReport({ createdAt: "2025-03-04T13:00:00Z" }));
+    app.report.duplicateCount = duplicates.length;
+    act(() => app.sockets[0].accept());
+    await screen.findByText(/1 new report of this link arrived/);
+    return app;
+  }
+
+  it("is left out", async () => {
+    const duplicates = buildDuplicates(1);
+    const { api } = await renderArrival(duplicates);
+
+    await press("Assign to me");
+
+    expect(getAssignedIds(api)).toEqual([duplicates[0].id]);
+  });
+
+  it("is left out when it is the first one, also after a restart", async () => {
+    const app = await renderArrival([]);
+
+    await app.restart({ url: app.url });
+    await screen.findByText("Your answer goes to this report only");
+    await press("Assign to me");
+
+    expect(getAssignedIds(app.api)).toEqual([]);
+  });
+
+  it("can be ticked without the duplicates that were unticked", async () => {
+    const duplicates = buildDuplicates(2);
+    const { api } = await renderArrival(duplicates);
+    await untickDuplicate(duplicates[0]);
+
+    await press("See the new report");
+    await press("Tick the new report");
+    await press("Done");
+    await press("Assign to me");
+
+    expect(getAssignedIds(api)).toEqual(getIds(duplicates.slice(1)));
+  });
+
+  it("is loaded even when it arrives while the list is loading", async () => {
+    const duplicates = buildDuplicates(1);
+    let finishRequest;
+    const firstPage = buildPage([...duplicates]);
+    const response = new Promise((resolve) => (finishRequest = () => resolve(firstPage)));
+    const { api, report, sockets } = await renderGroup(duplicates, (api) =>
+      api.on(DUPLICATES_ROUTE, () => response),
+    );
+    duplicates.push(buildReport({ createdAt: "2025-03-04T13:00:00Z" }));
+    report.duplicateCount = 2;
+    act(() => sockets[0].accept());
+    await advanceTime(100);
+    api.on(DUPLICATES_ROUTE, buildPage(duplicates));
+
+    finishRequest();
+
+    expect(await screen.findByText(/1 new report of this link arrived/)).toBeOnTheScreen();
+  });
 });
 
 it("does not reload the duplicates for an event about other reports", async () => {

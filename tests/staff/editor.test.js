@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { networkError, problem } from "@tests/support/fake-api";
+import { buildVerdict } from "@tests/support/fixtures";
 
 import {
   buildDuplicates,
@@ -15,9 +16,10 @@ import {
 } from "./support";
 
 const VERDICT_ROUTE = "POST /staff/reports/:id/verdict";
+const OWN_ASSIGNMENT = { status: "in_review", assignee: EXPERT };
 
 async function renderEditor({ duplicates, ...overrides } = {}) {
-  const report = buildReport({ status: "in_review", assignee: EXPERT, ...overrides });
+  const report = buildReport({ ...OWN_ASSIGNMENT, ...overrides });
   const api = createReportApi(report, { duplicates });
   return { ...(await renderStaffApp({ url: `/staff/report/${report.id}/verdict`, api })), report };
 }
@@ -119,7 +121,9 @@ describe("publishing", () => {
   });
 
   it("confirms what becomes public and how many reports it answers", async () => {
-    const { api, report } = await renderCompleteDraft({ duplicates: buildDuplicates(213) });
+    const { api, report } = await renderCompleteDraft({
+      duplicates: buildDuplicates(213, OWN_ASSIGNMENT),
+    });
     await fillField("Public link", "");
 
     await press("Publish");
@@ -131,7 +135,7 @@ describe("publishing", () => {
   });
 
   it("sends every field with the ticked duplicates", async () => {
-    const duplicates = buildDuplicates(2);
+    const duplicates = buildDuplicates(2, OWN_ASSIGNMENT);
     const { api, report } = await renderEditor({ duplicates });
     await fillField("Claim title", " Antibiotics cure a cold ");
     await press("False", "radio");
@@ -158,6 +162,46 @@ describe("publishing", () => {
       },
     ]);
     expect(screen.getByText("Verdict published")).toBeOnTheScreen();
+  });
+
+  it("leaves out a duplicate that arrived during the writing, and says so", async () => {
+    const duplicates = buildDuplicates(1, OWN_ASSIGNMENT);
+    const { api, report, sockets } = await renderCompleteDraft({ duplicates });
+    duplicates.push(buildReport({ createdAt: "2025-03-04T13:00:00Z" }));
+    report.duplicateCount = 2;
+    act(() => sockets[0].accept());
+
+    await press("Publish");
+    expect(await screen.findByText(/1 new report of this link arrived/)).toBeOnTheScreen();
+    await press("Publish for 2 reports");
+
+    expect(getPublications(api)).toMatchObject([{ duplicateReportIds: [duplicates[0].id] }]);
+  });
+
+  describe("whose response is lost", () => {
+    async function publishWithoutResponse(publishedChanges) {
+      const { api, report } = await renderCompleteDraft();
+      const verdict = buildVerdict({ ...report.draftVerdict, ...publishedChanges });
+      api.on("GET /verdicts/:id", verdict).on(VERDICT_ROUTE, () => {
+        Object.assign(report, { status: "verified", verdictId: verdict.id, draftVerdict: null });
+        return networkError("timeout");
+      });
+      await press("Publish");
+      await press("Publish now");
+    }
+
+    it("is confirmed once the published verdict turns out to hold the text", async () => {
+      await publishWithoutResponse();
+
+      expect(await screen.findByText("Verdict published")).toBeOnTheScreen();
+    });
+
+    it("keeps the text when another verdict has closed the report", async () => {
+      await publishWithoutResponse({ body: "An editor's report." });
+
+      expect(screen.getByText("This report has been closed")).toBeOnTheScreen();
+      expect(screen.getByLabelText("Report")).toHaveDisplayValue("Colds are caused by viruses.");
+    });
   });
 
   it("can be repeated after a failed request", async () => {

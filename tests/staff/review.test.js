@@ -1,11 +1,14 @@
-import { act, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
+import { router } from "expo-router";
 import Svg, { Path } from "react-native-svg";
 
 import { networkError, problem } from "@tests/support/fake-api";
 import { buildVerdictCard } from "@tests/support/fixtures";
+import { advanceTime } from "@tests/support/render-app";
 
 import {
+  buildActionResult,
   buildImage,
   buildPage,
   buildReport,
@@ -18,6 +21,7 @@ import {
   getBodies,
   press,
   renderStaffApp,
+  signInAs,
 } from "./support";
 
 const REJECT_ROUTE = "POST /staff/reports/:id/reject";
@@ -78,6 +82,14 @@ describe("the report", () => {
     await press(/wellness.example/, "link");
 
     expect(services.linking.openUrl).toHaveBeenCalledWith(report.publicUrl);
+  });
+
+  it("shows the link exactly as it was sent", async () => {
+    const report = buildReport();
+
+    await renderReview(report);
+
+    expect(screen.getByText(report.url)).toBeOnTheScreen();
   });
 
   it("reveals a look-alike host", async () => {
@@ -146,6 +158,33 @@ describe("assignment", () => {
 
     expect(screen.getByText("Test Leader is already checking this report.")).toBeOnTheScreen();
     expect(app.getPathname()).toBe(`/staff/report/${report.id}`);
+  });
+
+  it("opens one editor for a double tap", async () => {
+    const report = buildReport({ status: "in_review", assignee: EXPERT });
+    const app = await renderReview(report);
+    const button = screen.getByRole("button", { name: "Write verdict" });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await press("Close");
+
+    expect(app.getPathname()).toBe(`/staff/report/${report.id}`);
+  });
+
+  it("opens no editor after the review was left during the assignment", async () => {
+    const report = buildReport();
+    let finishRequest;
+    const response = new Promise((resolve) => (finishRequest = resolve));
+    const api = createReportApi(report).on("POST /staff/reports/:id/assign", () => response);
+    const app = await renderReview(report, { api });
+    await press("Write verdict");
+    await press("Back");
+
+    finishRequest(buildActionResult("in_review"));
+    await advanceTime(100);
+
+    expect(app.getPathname()).toBe("/staff");
   });
 
   it("removes the actions once a colleague takes the report", async () => {
@@ -219,6 +258,47 @@ describe("rejection", () => {
     await press("Discard");
 
     expect(app.getPathname()).toBe("/staff");
+  });
+
+  it("keeps the reason when the session expires", async () => {
+    const { api, sockets } = await renderReview(buildReport());
+    await press("Reject");
+    await fillField("Reason", "It is satire.");
+    act(() => sockets[0].closeFromServer(4401));
+
+    await signInAs(api, EXPERT);
+    await press("Reject");
+
+    expect(screen.getByLabelText("Reason")).toHaveDisplayValue("It is satire.");
+  });
+
+  it("does not block a share while the editor covers an unsent reason", async () => {
+    const app = await renderReview(buildReport());
+    await press("Reject");
+    await fillField("Reason", "It is satire.");
+    await press("Cancel");
+    await press("Write verdict");
+
+    act(() => router.dismissTo("/report"));
+    await advanceTime(100);
+
+    expect(app.getPathname()).toBe("/report");
+  });
+
+  it("forgets a reason that was discarded", async () => {
+    const report = buildReport();
+    const app = await renderReview(report);
+    await press("Reject");
+    await fillField("Reason", "It is satire.");
+    await press("Cancel");
+    await press("Back");
+    await press("Discard");
+
+    await app.restart({ url: `/staff/report/${report.id}` });
+    await screen.findByText("Not assigned");
+    await press("Reject");
+
+    expect(screen.getByLabelText("Reason")).toHaveDisplayValue("");
   });
 
   it("warns that a draft verdict will be deleted", async () => {

@@ -41,11 +41,10 @@ export const staffReportsApi = staffApi.injectEndpoints({
       providesTags: ["Report"],
     }),
 
-    // Up to ten requests, so it has no tag: it reloads only when `revision` changes.
+    // Up to ten requests, so it has no tag: useDuplicates reloads it when `revision` changes.
     listDuplicates: build.query({
       queryFn: fetchDuplicates,
       serializeQueryArgs: ({ queryArgs }) => ({ reportId: queryArgs.reportId }),
-      forceRefetch: ({ currentArg, previousArg }) => currentArg.revision !== previousArg?.revision,
     }),
 
     listSuggestions: build.query({

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-export const QUEUE_PATH = "/staff";
+const QUEUE_PATH = "/staff";
 
 /** `screen` is "verdict", "duplicates", "link" or "screenshots"; without it, the review screen. */
 export const getReportPath = (reportId, screen) =>
@@ -8,8 +8,13 @@ export const getReportPath = (reportId, screen) =>
 
 export const getStaffVerdictPath = (verdictId) => `/staff/verdict/${verdictId}`;
 
+// Unlike push, navigate opens a screen once when its button is tapped twice.
+export function openReport(reportId, screen) {
+  router.navigate(getReportPath(reportId, screen));
+}
+
 export function openStaffVerdict({ id }) {
-  router.push(getStaffVerdictPath(id));
+  router.navigate(getStaffVerdictPath(id));
 }
 
 export function returnToQueue() {

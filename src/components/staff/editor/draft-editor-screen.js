@@ -3,17 +3,19 @@ import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
+import { NewDuplicatesNotice } from "@/components/staff/review/new-duplicates-notice";
 import { ReviewResult } from "@/components/staff/review/review-result";
 import { AppBar, Button, FormLayout, Screen } from "@/components/ui";
 import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useDuplicates } from "@/hooks/use-duplicates";
+import { usePublicationRecovery } from "@/hooks/use-publication-recovery";
 import { useToast } from "@/hooks/use-toast";
 import { useVerdictEdit } from "@/hooks/use-verdict-edit";
 import { useVerdictPublishing } from "@/hooks/use-verdict-publishing";
 import { useVerdictValidation } from "@/hooks/use-verdict-validation";
 import { getStaffErrorMessage } from "@/lib/staff/errors";
 import { canActOnReport, isReportOpen } from "@/lib/staff/review";
-import { getReportPath } from "@/lib/staff/routes";
+import { getReportPath, openReport } from "@/lib/staff/routes";
 import { getSavedDraft, toArticle } from "@/lib/staff/verdict-form";
 import { selectReviewOutcome } from "@/lib/store/staff-activity-slice";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
@@ -53,6 +55,13 @@ function DraftEditor({ report }) {
     publish: () => submitDraft({ publish: true, duplicateReportIds: duplicates.selectedIds }),
     onPublished: () => router.dismissTo(getReportPath(report.id)),
   });
+
+  usePublicationRecovery(report);
+
+  function openDuplicates() {
+    publishing.closeSheet();
+    openReport(report.id, "duplicates");
+  }
 
   async function saveDraft() {
     if (edit.hasConflict) return publishing.openConflict();
@@ -122,7 +131,9 @@ function DraftEditor({ report }) {
           isLoading={publishing.isPublishing || (!duplicates.isReady && !duplicates.error)}
           onConfirm={duplicates.isReady ? publishing.confirmPublication : duplicates.refetch}
           onCancel={publishing.closeSheet}
-        />
+        >
+          <NewDuplicatesNotice count={duplicates.newIds.length} onPress={openDuplicates} />
+        </PublishDialog>
       ) : null}
       <ConflictSheet isOpen={publishing.isComparing} edit={edit} onClose={publishing.closeSheet} />
     </Screen>

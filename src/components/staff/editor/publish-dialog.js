@@ -19,12 +19,13 @@ function PublicField({ field, text }) {
 }
 
 /** The last look at what becomes public, above all the submitter's question and link. */
-export function PublishDialog({ fields, error, ...dialogProps }) {
+export function PublishDialog({ fields, error, children, ...dialogProps }) {
   const { t } = useTranslation();
   const input = toVerdictInput(fields);
 
   return (
     <ConfirmationDialog isOpen icon="send" cancelLabel={t("staff.publish.cancel")} {...dialogProps}>
+      {children}
       <Card className="gap-3">
         <View className="gap-2">
           <VerdictBadge value={input.value} />

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,10 +8,10 @@ import { ReportStatusBadge } from "@/components/report/report-status-badge";
 import { Badge, Card, Icon, Text } from "@/components/ui";
 import { useServices } from "@/hooks/use-services";
 import { abbreviateHost, toImageProps } from "@/lib/staff/review";
-import { getReportPath } from "@/lib/staff/routes";
+import { openReport } from "@/lib/staff/routes";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
 
-const THUMBNAIL_STYLE = { width: 56, height: 88 };
+const THUMBNAIL_STYLE = { width: 56, height: 80 };
 
 function Assignee({ assignee }) {
   const { t } = useTranslation();
@@ -34,33 +33,35 @@ export const QueueCard = memo(function QueueCard({ row, timeLabel }) {
   const { apiBaseUrl } = useServices();
 
   return (
-    <Card onPress={() => router.push(getReportPath(row.id))} className="flex-row gap-3">
-      <View className="flex-1 gap-2">
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          {row.reportCount > 1 ? (
-            <Badge
-              tone="link"
-              icon="layers"
-              label={t("staff.queue.reportCount", { count: row.reportCount })}
-            />
-          ) : (
-            <ReportStatusBadge status={row.status} />
-          )}
-          <Text variant="meta">{timeLabel}</Text>
+    <Card onPress={() => openReport(row.id)} className="gap-2">
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-2">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {row.reportCount > 1 ? (
+              <Badge
+                tone="link"
+                icon="layers"
+                label={t("staff.queue.reportCount", { count: row.reportCount })}
+              />
+            ) : (
+              <ReportStatusBadge status={row.status} />
+            )}
+            <Text variant="meta">{timeLabel}</Text>
+          </View>
+          <Text variant="cardTitle" numberOfLines={4}>
+            {row.question}
+          </Text>
         </View>
-        <Text variant="cardTitle" numberOfLines={4}>
-          {row.question}
-        </Text>
-        <Text variant="meta">{`${abbreviateHost(row.urlHost)} · ${row.refCode}`}</Text>
-        {row.assignee ? <Assignee assignee={row.assignee} /> : null}
+        {row.thumbnail ? (
+          <MarkedImage
+            {...toImageProps(row.thumbnail, apiBaseUrl)}
+            fit="cover"
+            style={THUMBNAIL_STYLE}
+          />
+        ) : null}
       </View>
-      {row.thumbnail ? (
-        <MarkedImage
-          {...toImageProps(row.thumbnail, apiBaseUrl)}
-          fit="cover"
-          style={THUMBNAIL_STYLE}
-        />
-      ) : null}
+      <Text variant="meta">{`${abbreviateHost(row.urlHost)} · ${row.refCode}`}</Text>
+      {row.assignee ? <Assignee assignee={row.assignee} /> : null}
     </Card>
   );
 });

@@ -1,11 +1,10 @@
-import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { Card, Icon, IconButton, Text } from "@/components/ui";
+import { Badge, Card, Icon, IconButton, Text } from "@/components/ui";
 import { useDateFormat } from "@/hooks/use-date-format";
-import { getReportPath } from "@/lib/staff/routes";
+import { openReport } from "@/lib/staff/routes";
 
 function getCheckboxIcon({ isSelectable, isSelected }) {
   if (!isSelectable) return { name: "lock", color: "foreground-muted" };
@@ -18,7 +17,8 @@ export const DuplicateCard = memo(function DuplicateCard({
   duplicate,
   isSelectable,
   isSelected,
-  onToggle,
+  isNew,
+  onSelectionChange,
 }) {
   const { t } = useTranslation();
   const { formatRelativeTime } = useDateFormat();
@@ -31,11 +31,12 @@ export const DuplicateCard = memo(function DuplicateCard({
         role="checkbox"
         aria-checked={isSelected}
         disabled={!isSelectable}
-        onPress={() => onToggle(id)}
+        onPress={() => onSelectionChange([id], !isSelected)}
         className="flex-1 flex-row gap-3 py-3 pl-4 active:opacity-70"
       >
         <Icon {...getCheckboxIcon({ isSelectable, isSelected })} />
         <View className="flex-1 gap-1">
+          {isNew ? <Badge tone="info" label={t("staff.duplicates.new")} /> : null}
           <Text variant="strong" color={isSelected ? "foreground" : "foreground-muted"}>
             {question}
           </Text>
@@ -52,7 +53,7 @@ export const DuplicateCard = memo(function DuplicateCard({
         size={18}
         color="foreground-muted"
         label={t("staff.duplicates.open", { refCode })}
-        onPress={() => router.push(getReportPath(id))}
+        onPress={() => openReport(id)}
       />
     </Card>
   );

@@ -1,34 +1,33 @@
-import { FlashList } from "@shopify/flash-list";
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
-import { CardSeparator } from "@/components/staff/shared/list-parts";
 import {
   AppBar,
   Banner,
   BottomActionBar,
   Button,
   Card,
+  CardList,
   EmptyState,
   ErrorState,
   Screen,
   SectionLabel,
   Text,
-  useListContentStyle,
 } from "@/components/ui";
 import { VerdictCardSkeletons } from "@/components/verdicts/verdict-card";
 import { useDuplicates } from "@/hooks/use-duplicates";
 import { MAX_DUPLICATE_COUNT } from "@/lib/api/staff-reports-api";
 import { navigateBack } from "@/lib/navigation";
-import { canActOnReport, canIncludeDuplicate } from "@/lib/staff/review";
-import { allDuplicatesToggled, duplicateToggled } from "@/lib/store/duplicate-selections-slice";
+import { canActOnReport } from "@/lib/staff/review";
+import { duplicatesExcluded, duplicatesSelected } from "@/lib/store/duplicate-selections-slice";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
 
 import { DuplicateCard } from "./duplicate-card";
+import { NewDuplicatesNotice } from "./new-duplicates-notice";
 
-function DuplicatesHeader({ report, canAct }) {
+function DuplicatesHeader({ report, canAct, newCount, onSelectNew }) {
   const { t } = useTranslation();
   return (
     <View className="mb-3 gap-3">
@@ -37,6 +36,13 @@ function DuplicatesHeader({ report, canAct }) {
         <Text variant="strong">{report.question}</Text>
       </Card>
       {canAct ? <Text color="foreground-muted">{t("staff.duplicates.instruction")}</Text> : null}
+      {canAct ? (
+        <NewDuplicatesNotice
+          count={newCount}
+          actionLabel={t("staff.duplicates.tickNew", { count: newCount })}
+          onPress={onSelectNew}
+        />
+      ) : null}
       {report.duplicateCount > MAX_DUPLICATE_COUNT ? (
         <Banner message={t("staff.duplicates.overLimit", { limit: MAX_DUPLICATE_COUNT })} />
       ) : null}
@@ -48,15 +54,30 @@ export function DuplicatesScreen({ report }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const user = useSelector(selectStaffUser);
-  const contentStyle = useListContentStyle();
-  const { duplicates, includableCount, selectedIds, isReady, error, refetch } =
+  const { duplicates, includableIds, selectedIds, newIds, isReady, error, refetch } =
     useDuplicates(report);
-  const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
+  const [includableIdSet, selectedIdSet, newIdSet] = useMemo(
+    () => [includableIds, selectedIds, newIds].map((ids) => new Set(ids)),
+    [includableIds, selectedIds, newIds],
+  );
   const canAct = canActOnReport(report, user);
-  const areAllSelected = selectedIds.length === includableCount;
+  const areAllSelected = selectedIds.length === includableIds.length;
 
-  const toggleDuplicate = useCallback(
-    (duplicateId) => dispatch(duplicateToggled({ reportId: report.id, duplicateId })),
+  // New arrivals come first. The order is fixed on opening, so that no card moves under a finger.
+  const [leadingIdSet] = useState(newIdSet);
+  const orderedDuplicates = useMemo(
+    () => [
+      ...duplicates.filter(({ id }) => leadingIdSet.has(id)),
+      ...duplicates.filter(({ id }) => !leadingIdSet.has(id)),
+    ],
+    [duplicates, leadingIdSet],
+  );
+
+  const changeSelection = useCallback(
+    (duplicateIds, isSelected) => {
+      const createAction = isSelected ? duplicatesSelected : duplicatesExcluded;
+      dispatch(createAction({ reportId: report.id, duplicateIds }));
+    },
     [dispatch, report.id],
   );
 
@@ -65,7 +86,7 @@ export function DuplicatesScreen({ report }) {
     return error ? <ErrorState error={error} onRetry={refetch} /> : <VerdictCardSkeletons />;
   }
 
-  const isSelecting = canAct && includableCount > 0;
+  const isSelecting = canAct && includableIds.length > 0;
   const position = { number: selectedIds.length, total: duplicates.length };
   return (
     <Screen>
@@ -75,35 +96,39 @@ export function DuplicatesScreen({ report }) {
           isSelecting ? (
             <Text
               variant="meta"
+              maxFontSizeMultiplier={1.3}
               accessibilityLabel={t("staff.duplicates.tally", position)}
             >{`${position.number} / ${position.total}`}</Text>
           ) : null
         }
       />
-      <FlashList
-        data={duplicates}
-        keyExtractor={({ id }) => id}
+      <CardList
+        data={orderedDuplicates}
         renderItem={({ item }) => (
           <DuplicateCard
             duplicate={item}
-            isSelectable={canAct && canIncludeDuplicate(item, report, user)}
+            isSelectable={canAct && includableIdSet.has(item.id)}
             isSelected={canAct && selectedIdSet.has(item.id)}
-            onToggle={toggleDuplicate}
+            isNew={canAct && newIdSet.has(item.id)}
+            onSelectionChange={changeSelection}
           />
         )}
-        ItemSeparatorComponent={CardSeparator}
-        ListHeaderComponent={<DuplicatesHeader report={report} canAct={canAct} />}
+        ListHeaderComponent={
+          <DuplicatesHeader
+            report={report}
+            canAct={canAct}
+            newCount={newIds.length}
+            onSelectNew={() => changeSelection(newIds, true)}
+          />
+        }
         ListEmptyComponent={renderEmptyState()}
-        contentContainerStyle={contentStyle}
       />
       {isSelecting ? (
         <BottomActionBar>
           <Button
             variant="secondary"
             label={t(areAllSelected ? "staff.duplicates.untickAll" : "staff.duplicates.tickAll")}
-            onPress={() =>
-              dispatch(allDuplicatesToggled({ reportId: report.id, isSelected: !areAllSelected }))
-            }
+            onPress={() => changeSelection(includableIds, !areAllSelected)}
             className="grow"
           />
           <Button label={t("common.done")} onPress={navigateBack} className="grow" />

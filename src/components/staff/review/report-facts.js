@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,7 +7,7 @@ import { RequestError } from "@/components/staff/shared/request-error";
 import { Button, ConfirmationDialog, ListRow, ListSection, Spinner } from "@/components/ui";
 import { useOpenUrl } from "@/hooks/use-open-url";
 import { abbreviateHost, canActOnReport, isReportOpen } from "@/lib/staff/review";
-import { getReportPath } from "@/lib/staff/routes";
+import { openReport } from "@/lib/staff/routes";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
 import { getDisplayUrl } from "@/lib/url";
 
@@ -33,7 +32,7 @@ function DuplicatesRow({ report, duplicates }) {
       title={t("staff.duplicates.count", { count: report.duplicateCount })}
       subtitle={getSubtitle()}
       trailing={duplicates.isReady || duplicates.error ? null : <Spinner aria-hidden />}
-      onPress={() => router.push(getReportPath(report.id, "duplicates"))}
+      onPress={() => openReport(report.id, "duplicates")}
     />
   );
 }
@@ -50,11 +49,9 @@ function AssignmentRow({ report, isDisabled, pendingAction, onChangeAssignment }
 
   function getTitle() {
     if (!assignee) return t("staff.assignment.nobody");
-    if (!isReportOpen(report))
-      return t("staff.assignment.closedBy", { name: assignee.displayName });
-    return t(isOwn ? "staff.assignment.own" : "staff.assignment.colleague", {
-      name: assignee.displayName,
-    });
+    const name = assignee.displayName;
+    if (!isReportOpen(report)) return t("staff.assignment.closedBy", { name });
+    return t(isOwn ? "staff.assignment.own" : "staff.assignment.colleague", { name });
   }
 
   function releaseColleaguesReport() {

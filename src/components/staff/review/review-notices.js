@@ -1,13 +1,14 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { Banner } from "@/components/ui";
 import { useListSuggestionsQuery } from "@/lib/api/staff-reports-api";
 import { canActOnReport, isReportOpen } from "@/lib/staff/review";
-import { getReportPath, openStaffVerdict } from "@/lib/staff/routes";
+import { openReport, openStaffVerdict } from "@/lib/staff/routes";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
 import { selectHasUnsavedEdit } from "@/lib/store/verdict-edits-slice";
+
+import { NewDuplicatesNotice } from "./new-duplicates-notice";
 
 export function SkippedReportsNotice({ outcome }) {
   const { t } = useTranslation();
@@ -47,7 +48,7 @@ function OpenReportNotices({ report }) {
   );
 }
 
-export function ReviewNotices({ report, outcome }) {
+export function ReviewNotices({ report, outcome, newDuplicateCount }) {
   const { t } = useTranslation();
   const user = useSelector(selectStaffUser);
   const hasUnsavedEdit = useSelector((state) => selectHasUnsavedEdit(state, report.id));
@@ -56,6 +57,12 @@ export function ReviewNotices({ report, outcome }) {
     <>
       <SkippedReportsNotice outcome={outcome} />
       {isReportOpen(report) ? <OpenReportNotices report={report} /> : null}
+      {canActOnReport(report, user) ? (
+        <NewDuplicatesNotice
+          count={newDuplicateCount}
+          onPress={() => openReport(report.id, "duplicates")}
+        />
+      ) : null}
       {report.status === "rejected" ? (
         <Banner
           tone="neutral"
@@ -81,7 +88,7 @@ export function ReviewNotices({ report, outcome }) {
           message={t("staff.notices.unsavedText")}
           action={{
             label: t("staff.notices.openText"),
-            onPress: () => router.push(getReportPath(report.id, "verdict")),
+            onPress: () => openReport(report.id, "verdict"),
           }}
         />
       ) : null}

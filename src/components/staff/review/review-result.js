@@ -50,7 +50,7 @@ export function ReviewResult({ report, outcome }) {
           <Button
             variant="secondary"
             label={t("staff.result.openVerdict")}
-            onPress={() => router.push(`/verdict/${report.verdictId}`)}
+            onPress={() => router.navigate(`/verdict/${report.verdictId}`)}
             className="grow"
           />
         ) : null}

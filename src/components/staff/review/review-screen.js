@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,11 +22,13 @@ import { useDuplicates } from "@/hooks/use-duplicates";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useReviewAction } from "@/hooks/use-review-action";
 import { canActOnReport, isReportOpen } from "@/lib/staff/review";
-import { getReportPath } from "@/lib/staff/routes";
+import { openReport } from "@/lib/staff/routes";
 import { reviewOutcomeDismissed, selectReviewOutcome } from "@/lib/store/staff-activity-slice";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
+import { selectHasUnsavedEdit } from "@/lib/store/verdict-edits-slice";
 
 import { RejectDialog } from "./reject-dialog";
+import { ReportDetails } from "./report-details";
 import { ReportFacts } from "./report-facts";
 import { ReviewNotices } from "./review-notices";
 import { ReviewResult } from "./review-result";
@@ -56,7 +58,10 @@ function ReportHeading({ report: { status, createdAt, question } }) {
 
 function ReportReview({ report, query, outcome }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useSelector(selectStaffUser);
+  const hasUnsavedEdit = useSelector((state) => selectHasUnsavedEdit(state, report.id));
+  const hasDraft = Boolean(report.draftVerdict) || hasUnsavedEdit;
   const duplicates = useDuplicates(report);
   const { performAction, pendingAction } = useReviewAction(report.id, duplicates.selectedIds);
   const refreshProps = usePullToRefresh(query.refetch);
@@ -76,9 +81,8 @@ function ReportReview({ report, query, outcome }) {
 
   // Taking the whole group first keeps a colleague from starting on one of its duplicates.
   async function openEditor() {
-    if (report.assignee || (await changeAssignment("assign"))) {
-      router.push(getReportPath(report.id, "verdict"));
-    }
+    const isAssigned = Boolean(report.assignee) || (await changeAssignment("assign"));
+    if (isAssigned && navigation.isFocused()) openReport(report.id, "verdict");
   }
 
   return (
@@ -88,7 +92,11 @@ function ReportReview({ report, query, outcome }) {
       <ScrollContent ref={scrollRef} refreshControl={<RefreshControl {...refreshProps} />}>
         <RequestError error={actionError} />
         <ReportHeading report={report} />
-        <ReviewNotices report={report} outcome={outcome} />
+        <ReviewNotices
+          report={report}
+          outcome={outcome}
+          newDuplicateCount={duplicates.newIds.length}
+        />
         <ReportFacts
           report={report}
           duplicates={duplicates}
@@ -106,6 +114,7 @@ function ReportReview({ report, query, outcome }) {
         {isReportOpen(report) ? (
           <SimilarVerdicts report={report} canLink={canAct} isDisabled={isDisabled} />
         ) : null}
+        <ReportDetails report={report} />
       </ScrollContent>
       {canAct ? (
         <BottomActionBar>
@@ -118,7 +127,7 @@ function ReportReview({ report, query, outcome }) {
           />
           <Button
             icon="edit-3"
-            label={t(report.draftVerdict ? "staff.editor.continue" : "staff.editor.title")}
+            label={t(hasDraft ? "staff.editor.continue" : "staff.editor.title")}
             isDisabled={isDisabled}
             onPress={openEditor}
             className="grow-[2]"

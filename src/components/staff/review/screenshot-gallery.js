@@ -42,7 +42,9 @@ export function ScreenshotGallery({ report }) {
             key={index}
             role="button"
             aria-label={formatScreenshotLabel(t, report.images, index)}
-            onPress={() => router.push(`${getReportPath(report.id, "screenshots")}?index=${index}`)}
+            onPress={() =>
+              router.navigate(`${getReportPath(report.id, "screenshots")}?index=${index}`)
+            }
             className="active:opacity-70"
           >
             <MarkedImage

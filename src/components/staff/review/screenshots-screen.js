@@ -35,7 +35,13 @@ export function ScreenshotsScreen({ report: { images } }) {
       <AppBar
         leading="close"
         title={t("staff.screenshots.title")}
-        trailing={image ? <Text variant="meta">{position}</Text> : null}
+        trailing={
+          image ? (
+            <Text variant="meta" maxFontSizeMultiplier={1.3}>
+              {position}
+            </Text>
+          ) : null
+        }
       />
       <View className="flex-1">
         {image ? (

@@ -7,7 +7,7 @@ import { RequestError } from "@/components/staff/shared/request-error";
 import { Button, ListRow, ListSection, Skeleton, SkeletonGroup, Text } from "@/components/ui";
 import { VerdictBadge } from "@/components/verdicts/verdict-badge";
 import { useListSuggestionsQuery } from "@/lib/api/staff-reports-api";
-import { getReportPath } from "@/lib/staff/routes";
+import { openReport } from "@/lib/staff/routes";
 
 import { LinkDialog } from "./link-dialog";
 
@@ -23,7 +23,7 @@ function MatchRow({ match: { verdict, matchType, isStrongMatch }, linkButton }) 
     <View className="flex-row items-center">
       <Pressable
         role="button"
-        onPress={() => router.push(`/verdict/${verdict.id}`)}
+        onPress={() => router.navigate(`/verdict/${verdict.id}`)}
         className="flex-1 gap-1.5 px-4 py-3 active:opacity-70"
       >
         <VerdictBadge value={verdict.value} />
@@ -85,7 +85,7 @@ export function SimilarVerdicts({ report, canLink, isDisabled }) {
             title={t("staff.link.openPicker")}
             titleColor="link"
             disabled={isDisabled}
-            onPress={() => router.push(getReportPath(report.id, "link"))}
+            onPress={() => openReport(report.id, "link")}
           />
         ) : null}
       </ListSection>

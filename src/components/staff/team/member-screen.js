@@ -37,7 +37,9 @@ export function MemberScreen({ member }) {
           <ListRow
             icon="key"
             title={t(isSelf ? "staff.password.title" : "staff.team.resetPassword.action")}
-            onPress={() => (isSelf ? router.push("/staff/password") : setIsResettingPassword(true))}
+            onPress={() =>
+              isSelf ? router.navigate("/staff/password") : setIsResettingPassword(true)
+            }
           />
           <ListRow
             icon={member.isActive ? "user-x" : "user-check"}

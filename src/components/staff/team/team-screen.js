@@ -25,7 +25,7 @@ function MemberSection({ title, members }) {
         <Pressable
           key={member.id}
           role="button"
-          onPress={() => router.push(`/staff/team/${member.id}`)}
+          onPress={() => router.navigate(`/staff/team/${member.id}`)}
           className="flex-row items-center gap-3 px-4 py-3 active:bg-link-background"
         >
           <MemberSummary member={member} />
@@ -58,7 +58,7 @@ export function TeamScreen({ members, query }) {
         <Button
           icon="user-plus"
           label={t("staff.team.add")}
-          onPress={() => router.push("/staff/team/new")}
+          onPress={() => router.navigate("/staff/team/new")}
           className="grow"
         />
       </BottomActionBar>

@@ -30,7 +30,15 @@ export const staffReview = {
       },
     },
   },
-  review: { title: "Report", sent: "Sent {{time}}", description: "Description" },
+  review: {
+    title: "Report",
+    sent: "Sent {{time}}",
+    description: "Description",
+    details: "Details",
+    sentAt: "Sent",
+    closedAt: "Closed",
+    submittedUrl: "Link as it was sent",
+  },
   assignment: {
     nobody: "Not assigned",
     own: "Assigned to you",
@@ -77,6 +85,15 @@ export const staffReview = {
     instruction: "Ticked reports get the same answer. Untick any that ask about a different claim.",
     overLimit:
       "One action covers the oldest {{limit}}. The others stay in the queue, and you can link them to the verdict afterwards.",
+    new: "New",
+    arrived_one:
+      "{{count}} new report of this link arrived after you opened this one. It gets your answer only if you tick it.",
+    arrived_other:
+      "{{count}} new reports of this link arrived after you opened this one. They get your answer only if you tick them.",
+    showNew_one: "See the new report",
+    showNew_other: "See the new reports",
+    tickNew_one: "Tick the new report",
+    tickNew_other: "Tick the new reports",
     tickAll: "Tick all",
     untickAll: "Untick all",
     open: "Open report {{refCode}}",

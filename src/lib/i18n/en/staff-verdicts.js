@@ -3,7 +3,7 @@ export const staffVerdicts = {
     title: "Write verdict",
     continue: "Continue draft",
     claimTitlePlaceholder: "The claim as it is spread, in one sentence",
-    categoryPlaceholder: "Choose a topic",
+    categoryPlaceholder: "Select from the list",
     bodyPlaceholder: "What did you find, and how? Start a new line for each paragraph.",
     publicSection: "From the sender",
     publicSectionHint:

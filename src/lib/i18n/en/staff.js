@@ -72,5 +72,4 @@ export const staff = {
     confirm: "Discard",
     cancel: "Keep it",
   },
-  list: { loadMore: "Show more" },
 };

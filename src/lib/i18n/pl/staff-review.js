@@ -17,11 +17,11 @@ export const staffReview = {
     },
     empty: {
       received: {
-        title: "Żadne zgłoszenie nie czeka",
-        message: "Nowe pojawią się tu od razu po wysłaniu.",
+        title: "Brak nowych zgłoszeń",
+        message: "Pojawią się tu, gdy tylko ktoś je wyśle.",
       },
       in_review: {
-        title: "Nic nie jest w weryfikacji",
+        title: "Brak zgłoszeń w weryfikacji",
         message: "Otwórz przyjęte zgłoszenie i przypisz je do siebie.",
       },
       verified: {
@@ -34,7 +34,15 @@ export const staffReview = {
       },
     },
   },
-  review: { title: "Zgłoszenie", sent: "Wysłano {{time}}", description: "Opis" },
+  review: {
+    title: "Zgłoszenie",
+    sent: "Wysłano {{time}}",
+    description: "Opis",
+    details: "Szczegóły",
+    sentAt: "Wysłano",
+    closedAt: "Zamknięto",
+    submittedUrl: "Link w oryginalnej postaci",
+  },
   assignment: {
     nobody: "Nieprzypisane",
     own: "Przypisane do Ciebie",
@@ -43,7 +51,7 @@ export const staffReview = {
     readOnly: "Odpowiedzieć może tylko ta osoba lub redaktor",
     assign: "Przypisz mi",
     release: "Zwolnij",
-    releaseTitle: "Zwolnić cudze zgłoszenie?",
+    releaseTitle: "Zwolnić zgłoszenie innej osoby?",
     releaseMessage:
       "Sprawdza je {{name}}. Wróci do kolejki razem z zaznaczonymi duplikatami, a szkic werdyktu zostanie zachowany.",
   },
@@ -90,6 +98,23 @@ export const staffReview = {
       "Zaznaczone zgłoszenia dostaną tę samą odpowiedź. Odznacz te, które dotyczą innego twierdzenia.",
     overLimit:
       "Jedna operacja obejmuje {{limit}} najstarszych. Pozostałe zostaną w kolejce i połączysz je z werdyktem później.",
+    new: "Nowe",
+    arrived_one:
+      "W międzyczasie wpłynęło {{count}} nowe zgłoszenie tego linku. Dostanie Twoją odpowiedź, tylko jeśli je zaznaczysz.",
+    arrived_few:
+      "W międzyczasie wpłynęły {{count}} nowe zgłoszenia tego linku. Dostaną Twoją odpowiedź, tylko jeśli je zaznaczysz.",
+    arrived_many:
+      "W międzyczasie wpłynęło {{count}} nowych zgłoszeń tego linku. Dostaną Twoją odpowiedź, tylko jeśli je zaznaczysz.",
+    arrived_other:
+      "W międzyczasie wpłynęło {{count}} nowego zgłoszenia tego linku. Dostanie Twoją odpowiedź, tylko jeśli je zaznaczysz.",
+    showNew_one: "Zobacz nowe",
+    showNew_few: "Zobacz nowe",
+    showNew_many: "Zobacz nowe",
+    showNew_other: "Zobacz nowe",
+    tickNew_one: "Zaznacz nowe",
+    tickNew_few: "Zaznacz nowe",
+    tickNew_many: "Zaznacz nowe",
+    tickNew_other: "Zaznacz nowe",
     tickAll: "Zaznacz wszystkie",
     untickAll: "Odznacz wszystkie",
     open: "Otwórz zgłoszenie {{refCode}}",

@@ -3,7 +3,7 @@ export const staffVerdicts = {
     title: "Napisz werdykt",
     continue: "Dokończ szkic",
     claimTitlePlaceholder: "Twierdzenie w jednym zdaniu, tak jak krąży w sieci",
-    categoryPlaceholder: "Wybierz temat",
+    categoryPlaceholder: "Wybierz z listy",
     bodyPlaceholder: "Co udało się ustalić i jak? Każdy akapit zacznij od nowej linii.",
     publicSection: "Ze zgłoszenia",
     publicSectionHint:
@@ -15,7 +15,7 @@ export const staffVerdicts = {
     copied: "Tekst skopiowany",
     lockedClosed: "To zgłoszenie jest już zamknięte",
     lockedMessage:
-      "Twojego tekstu nie da się wysłać, ale zostanie w telefonie, dopóki go nie porzucisz.",
+      "Twojego tekstu nie da się wysłać, ale zostanie w telefonie, dopóki go nie usuniesz.",
     storageFailed:
       "Nie udało się zapisać tekstu w telefonie. Zwolnij miejsce i nie zamykaj aplikacji, dopóki tekst nie zostanie wysłany.",
     status: {
@@ -49,13 +49,13 @@ export const staffVerdicts = {
     confirm_many: "Opublikuj dla {{count}} zgłoszeń",
     confirm_other: "Opublikuj dla {{count}} zgłoszenia",
     cancel: "Wróć do edycji",
-    notShown: "Nie pokazujemy",
+    notShown: "Nie publikujemy",
     privacyReminder: "Sprawdź, czy pytanie i link nie zawierają danych osobowych.",
   },
   conflict: {
     title: "Zapisano nowszą wersję",
     message:
-      "Ten werdykt zmienił ktoś z zespołu lub inny telefon. Twój tekst jest bezpieczny, ale nie wyślemy go, dopóki nie wybierzesz wersji.",
+      "Ten werdykt został zmieniony przez inną osobę lub na innym urządzeniu. Twój tekst jest bezpieczny, ale nie wyślemy go, dopóki nie wybierzesz wersji.",
     compare: "Porównaj wersje",
     instruction: "Te części się różnią. Wybrana wersja zastąpi drugą.",
     savedVersion: "Nowsza wersja",
@@ -96,7 +96,7 @@ export const staffVerdicts = {
     title: "Wycofać ten werdykt?",
     message:
       "Zniknie z list i wyszukiwarki, a pod jego linkiem zamiast oceny pojawi się podany powód. Tego nie da się cofnąć.",
-    placeholder: "Wyjaśnij czytelnikom, dlaczego jest nieaktualny.",
+    placeholder: "Wyjaśnij czytelnikom, dlaczego go wycofujesz.",
     confirm: "Wycofaj werdykt",
     notice: "Wycofano {{date}}",
   },

@@ -78,8 +78,7 @@ export const staff = {
   discard: {
     title: "Usunąć wpisany tekst?",
     message: "Wpisany tekst nie został wysłany i przepadnie.",
-    confirm: "Porzuć",
+    confirm: "Usuń tekst",
     cancel: "Zachowaj",
   },
-  list: { loadMore: "Pokaż więcej" },
 };
