@@ -718,7 +718,7 @@ components:
           description: The headline of an imported review. It may state the opposite of the claim.
         corrections: { type: array, items: { $ref: "#/components/schemas/Correction" } }
         retraction:
-          description: When set, `body` and `sources` are empty.
+          description: When set, `body`, `sources`, `question` and `checkedUrl` are empty.
           nullable: true
           allOf: [{ $ref: "#/components/schemas/Retraction" }]
         shareUrl: { type: string }

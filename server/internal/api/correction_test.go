@@ -98,3 +98,16 @@ func TestRetractedVerdictCannotBeCorrected(t *testing.T) {
 
 	correctVerdict(editor, verdictID, newCorrection()).ExpectProblem(http.StatusConflict, model.CodeVerdictRetracted)
 }
+
+func TestRetractedVerdictHidesReportAndSubmittersText(t *testing.T) {
+	t.Parallel()
+	server, editor := startWithMember(t, model.RoleEditor)
+	verdictID := editor.SaveVerdict(server.SubmitURL(articleURL), apptest.NewPublication()).ID
+
+	retractVerdict(editor, verdictID).ExpectStatus(http.StatusOK)
+
+	for _, path := range []string{"/verdicts/", "/verdict/"} {
+		body := server.Get(path + verdictID.String()).ExpectStatus(http.StatusOK).Body
+		testutil.AssertOmits(t, string(body), apptest.NewPublication().Body, apptest.NewSubmission().Question, articleURL)
+	}
+}

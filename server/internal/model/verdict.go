@@ -115,6 +115,16 @@ func (v Verdict) IsListed() bool {
 	return v.State == StatePublished && v.Retraction == nil
 }
 
+// HideRetractedContent returns the verdict as readers see it. A retracted one keeps only its claim:
+// the rest argued for a withdrawn rating, or came from a submitter and can no longer be edited.
+func (v Verdict) HideRetractedContent() Verdict {
+	if v.Retraction != nil {
+		v.VerdictContent = VerdictContent{ClaimTitle: v.ClaimTitle, CategoryID: v.CategoryID, Sources: []Source{}}
+		v.ReviewTitle = ""
+	}
+	return v
+}
+
 // CheckCorrection returns why caller cannot change the published verdict, or nil.
 func (v Verdict) CheckCorrection(caller StaffProfile) error {
 	isAuthor := v.Author != nil && v.Author.ID == caller.ID

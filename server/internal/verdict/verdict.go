@@ -34,11 +34,8 @@ func (s *Service) ListCategories(ctx context.Context) ([]model.Category, error) 
 	return s.Store.ListCategories(ctx)
 }
 
-// Get returns a published verdict. A retracted one has lost its rating and the text that argued for it.
+// Get returns a published verdict as readers see it.
 func (s *Service) Get(ctx context.Context, id uuid.UUID) (model.Verdict, error) {
 	verdict, err := s.Store.GetPublishedVerdict(ctx, id)
-	if verdict.Retraction != nil {
-		verdict.Value, verdict.Body, verdict.ReviewTitle, verdict.Sources = "", "", "", []model.Source{}
-	}
-	return verdict, err
+	return verdict.HideRetractedContent(), err
 }

@@ -82,7 +82,7 @@ func (s *site) getVerdict(ctx context.Context, rawID string) (model.Verdict, err
 	if err != nil {
 		return model.Verdict{}, fmt.Errorf("get verdict %s: %w", id, err)
 	}
-	return verdict, nil
+	return verdict.HideRetractedContent(), nil
 }
 
 func (s *site) listRelatedVerdicts(ctx context.Context, verdict model.Verdict) ([]model.VerdictCard, error) {

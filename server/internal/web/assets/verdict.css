@@ -89,7 +89,7 @@
 }
 .rating-scale .is-current {
   color: var(--tone);
-  font-weight: 700;
+  font-weight: 600;
 }
 .rating-scale .is-current::before {
   opacity: 1;
