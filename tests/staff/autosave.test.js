@@ -194,6 +194,19 @@ describe("unsent text", () => {
     expect(screen.getByText("This report has been closed")).toBeOnTheScreen();
     expect(setStringAsync).toHaveBeenCalledWith(OWN_TITLE);
   });
+
+  it("includes a saved draft that a colleague's rejection has deleted", async () => {
+    const app = await renderEditor();
+    await typeTitleAndPause(OWN_TITLE);
+    Object.assign(app.report, { status: "rejected", rejectReason: "Satire.", draftVerdict: null });
+    act(() => app.sockets[0].accept());
+    await screen.findByText("This report has been closed");
+
+    await app.restart({ url: `/staff/report/${app.report.id}` });
+    await press("Open my text");
+
+    await expectTitle(OWN_TITLE);
+  });
 });
 
 describe("a stale version", () => {

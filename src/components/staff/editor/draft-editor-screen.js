@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useMemo, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
@@ -57,6 +57,13 @@ function DraftEditor({ report }) {
   });
 
   usePublicationRecovery(report);
+
+  // A colleague who closes the report deletes its draft, which leaves this phone the only copy.
+  const isDraftDeleted = !isReportOpen(report) && edit.isSynchronized && edit.version > 0;
+  const onDraftDeleted = useEffectEvent(edit.keepOwnText);
+  useEffect(() => {
+    if (isDraftDeleted) onDraftDeleted();
+  }, [isDraftDeleted]);
 
   function openDuplicates() {
     publishing.closeSheet();
