@@ -1,7 +1,5 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-
 import { RootStack } from "@/components/root/root-stack";
-import { Toast } from "@/components/ui";
+import { SheetHost, Toast } from "@/components/ui";
 import { useIncomingShare } from "@/hooks/use-incoming-share";
 import { useStaffSessionLifecycle } from "@/hooks/use-staff-session-lifecycle";
 import { useListCategoriesQuery } from "@/lib/api/verdicts-api";
@@ -18,9 +16,9 @@ export default function RootLayout() {
 
   return (
     <>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootStack />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <Toast />
     </>
   );

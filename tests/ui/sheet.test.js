@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router, Stack } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { useState } from "react";
 import { BackHandler } from "react-native";
@@ -21,7 +22,7 @@ function CategoryForm() {
 async function renderOpenSheet() {
   const { services, store } = await createTestStore();
   const wrapper = (props) => <AppProviders services={services} store={store} {...props} />;
-  renderRouter({ index: CategoryForm }, { wrapper });
+  renderRouter({ _layout: () => <Stack />, index: CategoryForm, other: () => null }, { wrapper });
   fireEvent.press(screen.getByRole("button", { name: "Category: Health" }));
   await screen.findByRole("radio", { name: "Science" });
 }
@@ -35,6 +36,14 @@ describe("a sheet", () => {
 
     expect(screen.getByRole("button", { name: "Category: Science" })).toBeOnTheScreen();
     expect(screen.queryByRole("radio")).not.toBeOnTheScreen();
+  });
+
+  it("closes when another screen comes to the front", async () => {
+    await renderOpenSheet();
+
+    act(() => router.push("/other"));
+
+    expect(screen.queryByRole("radio", { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
   it("closes on the hardware back button", async () => {

@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useTheme } from "@/hooks/use-theme";
 
+import { SheetHost } from "./sheet-host";
 import { ThemeScope } from "./theme-scope";
 
 /** A native modal is outside the root view, so it needs its own gesture root and sheet host. */
@@ -14,7 +14,7 @@ export function FullScreenModalRoot({ scheme, children }) {
     <GestureHandlerRootView>
       <StatusBar style={modalScheme === "dark" ? "light" : "dark"} />
       <ThemeScope scheme={modalScheme}>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetHost>{children}</SheetHost>
       </ThemeScope>
     </GestureHandlerRootView>
   );

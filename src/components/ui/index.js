@@ -21,6 +21,7 @@ export { SearchField } from "./search-field";
 export { SegmentedControl } from "./segmented-control";
 export { SelectField } from "./select-field";
 export { Sheet } from "./sheet";
+export { SheetHost } from "./sheet-host";
 export { Skeleton, SkeletonGroup } from "./skeleton";
 export { Text } from "./text";
 export { TextField } from "./text-field";

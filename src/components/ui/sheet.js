@@ -1,4 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -9,16 +10,8 @@ import { LAYOUT } from "@/lib/theme/tokens";
 
 import { IconTile } from "./icon";
 import { ContentColumn } from "./screen";
+import { SheetContainer } from "./sheet-host";
 import { Text } from "./text";
-
-/** It is a sibling of the navigator, which VoiceOver skips because of `accessibilityViewIsModal`. */
-function SheetContainer({ children }) {
-  return (
-    <View accessibilityViewIsModal pointerEvents="box-none" className="absolute inset-0">
-      {children}
-    </View>
-  );
-}
 
 function SheetBackground({ style }) {
   return (
@@ -77,13 +70,18 @@ function OpenSheet({ onClose, isDismissible = true, ...contentProps }) {
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current.present();
+    modal.present();
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       requestClose();
       return true;
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Unmounting alone starts a close that a touch can interrupt, leaving a sheet with no owner.
+      modal.dismiss();
+    };
   }, [requestClose]);
 
   const renderBackdrop = useCallback(
@@ -124,8 +122,10 @@ function OpenSheet({ onClose, isDismissible = true, ...contentProps }) {
 
 /**
  * A bottom sheet. A swipe, the backdrop and Android's back button call `onClose`, unless
- * `isDismissible` is false. Its children render at the root, outside the screen's contexts.
+ * `isDismissible` is false. Its children render at the root, outside the screen's contexts, so
+ * it is hidden while a link or a share has put another screen in front.
  */
 export function Sheet({ isOpen, ...props }) {
-  return isOpen ? <OpenSheet {...props} /> : null;
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <OpenSheet {...props} /> : null;
 }
