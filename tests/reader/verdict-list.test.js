@@ -1,3 +1,4 @@
+import Feather from "@expo/vector-icons/Feather";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 
@@ -41,6 +42,15 @@ describe("Verdicts", () => {
 
     const card = await screen.findByRole("button", { name: /Claim 1/ });
     expect(card).toHaveTextContent(/False.*4 Mar 2025.*Claim 1.*Health.*Asked by 214/);
+  });
+
+  it("scales a rating's icon with the phone's text size", async () => {
+    await renderApp({ api: createVerdictApi(buildVerdicts(1)) });
+
+    const icon = screen.getByText(String.fromCodePoint(Feather.glyphMap["x-circle"]), {
+      includeHiddenElements: true,
+    });
+    expect(icon).toHaveProp("allowFontScaling", true);
   });
 
   it("credits another publisher on its card", async () => {

@@ -11,7 +11,7 @@ export function Badge({ label, tone = "neutral", icon }) {
       <View
         className={`shrink flex-row items-center gap-1.5 rounded-field px-2.5 py-1 ${TONE_BACKGROUNDS[tone]}`}
       >
-        {icon ? <Icon name={icon} size={14} color={tone} /> : null}
+        {icon ? <Icon name={icon} size={14} isInline color={tone} /> : null}
         <Text variant="metaStrong" color={tone} className="shrink">
           {label}
         </Text>

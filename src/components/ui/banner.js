@@ -28,7 +28,7 @@ export function Banner({ tone = "info", icon, title, message, action, isFullWidt
       className={`flex-row gap-2.5 px-4 ${isFullWidth ? "py-2.5" : "rounded-card py-3"} ${TONE_BACKGROUNDS[tone]}`}
     >
       <View className={isFullWidth ? "pt-px" : "pt-0.5"}>
-        <Icon name={icon ?? DEFAULT_ICONS[tone] ?? "info"} size={16} color={tone} />
+        <Icon name={icon ?? DEFAULT_ICONS[tone] ?? "info"} size={16} isInline color={tone} />
       </View>
       <View className="flex-1 items-start gap-0.5">
         {title ? (

@@ -24,7 +24,7 @@ export function FieldError({ message }) {
   return (
     <View role="alert" className="flex-row gap-1.5">
       <View className="pt-0.5">
-        <Icon name="alert-circle" size={14} color="danger" />
+        <Icon name="alert-circle" size={14} isInline color="danger" />
       </View>
       <Text variant="meta" color="danger" className="flex-1">
         {message}

@@ -4,12 +4,25 @@ import { ActivityIndicator, Pressable, View } from "react-native";
 
 import { useTheme } from "@/hooks/use-theme";
 
+import { MAX_FONT_SCALE } from "./text";
 import { TONE_BACKGROUNDS } from "./tones";
 
-/** A decorative Feather icon, hidden from screen readers. `color` is the name of a color token. */
-export function Icon({ name, size = 20, color = "foreground" }) {
+/**
+ * A decorative Feather icon, hidden from screen readers. `color` is the name of a color token.
+ * With `isInline` it grows with the phone's text size, like the text beside it.
+ */
+export function Icon({ name, size = 20, color = "foreground", isInline = false }) {
   const { colors } = useTheme();
-  return <Feather aria-hidden name={name} size={size} color={colors[color]} />;
+  return (
+    <Feather
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling={isInline}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    />
+  );
 }
 
 export function IconButton({

@@ -48,7 +48,7 @@ function VerdictCardContent({ verdict, onPress = openVerdict }) {
         <Text variant="meta">{getCategoryName(verdict.categoryId)}</Text>
         {footnote ? (
           <View className="shrink flex-row items-center gap-1.5">
-            <Icon name={footnote.icon} size={13} color="foreground-muted" />
+            <Icon name={footnote.icon} size={13} isInline color="foreground-muted" />
             <Text variant="meta" numberOfLines={1} className="shrink">
               {footnote.text}
             </Text>
