@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { staffSessionStarted } from "@/lib/store/staff-session-slice";
 import { buildVerdict } from "@tests/support/fixtures";
@@ -37,6 +37,17 @@ describe("links", () => {
     await pressByRole("button", "Back");
 
     expect(app.getPathname()).toBe("/");
+  });
+
+  it("opens a link that arrives over another verdict", async () => {
+    const verdicts = buildVerdicts(2);
+    const addEventListener = jest.spyOn(jest.requireMock("expo-linking"), "addEventListener");
+    await renderVerdict(verdicts[0], { api: createVerdictApi(verdicts) });
+
+    const [, notifyUrl] = addEventListener.mock.lastCall;
+    await act(() => notifyUrl({ url: `https://lakmus.example/verdict/${verdicts[1].id}?lang=pl` }));
+
+    expect(await screen.findByRole("heading", { name: "Claim 2" })).toBeOnTheScreen();
   });
 
   it("leads from an unknown verdict back to the list", async () => {
