@@ -52,7 +52,7 @@ function SearchIntroduction() {
 /** Holds a message at the top of the screen, where the keyboard does not cover it. */
 function SearchMessage({ children }) {
   return (
-    <ScrollContent keyboardDismissMode="on-drag">
+    <ScrollContent tabIndex={0} keyboardDismissMode="on-drag">
       <View>{children}</View>
     </ScrollContent>
   );
