@@ -34,6 +34,8 @@ type Dependencies struct {
 	Sender notification.Sender
 	Now    func() time.Time
 	Logger *slog.Logger
+	// PasswordCost is optional; see staff.Service.
+	PasswordCost int
 }
 
 // App is a server that is ready to Serve.
@@ -93,7 +95,7 @@ func (a *App) buildServices(dependencies Dependencies, index *search.Index) erro
 	a.Reports = &report.Service{Store: a.store, Keyring: keyring, Now: now}
 	a.Reviews = &review.Service{Store: a.store, Keyring: keyring, Now: now, OnPublish: a.updateSearchIndex}
 	a.Verdicts = &verdict.Service{Store: a.store, Index: index, Now: now, OnChange: a.updateSearchIndex}
-	a.Staff = &staff.Service{Store: a.store, TokenKey: tokenKey, Now: now}
+	a.Staff = &staff.Service{Store: a.store, TokenKey: tokenKey, PasswordCost: dependencies.PasswordCost, Now: now}
 	a.Media = media.NewService(media.Options{Store: a.store, Bucket: dependencies.Bucket, SigningKey: mediaKey, Now: now, Logger: a.logger})
 	a.Outbox = notification.NewOutbox(notification.OutboxOptions{
 		Store: a.store, Keyring: keyring, Sender: dependencies.Sender, PublicURL: settings.PublicURL, Now: now, Logger: a.logger,

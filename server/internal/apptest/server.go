@@ -13,6 +13,7 @@ import (
 	"time"
 
 	"gocloud.dev/blob/memblob"
+	"golang.org/x/crypto/bcrypt"
 
 	"lakmus/server/internal/app"
 	"lakmus/server/internal/config"
@@ -61,6 +62,8 @@ func Start(t *testing.T, configure ...func(*app.Dependencies)) *Server {
 		Sender: sender,
 		Now:    func() time.Time { return time.Now().Add(time.Duration(server.clockOffset.Load())) },
 		Logger: slog.New(slog.NewJSONHandler(&server.logs, nil)),
+		// At the default cost, each hash takes a second under the race detector.
+		PasswordCost: bcrypt.MinCost,
 	}
 	for _, apply := range configure {
 		apply(&server.Dependencies)

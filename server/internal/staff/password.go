@@ -1,6 +1,7 @@
 package staff
 
 import (
+	"cmp"
 	"context"
 	"crypto/sha256"
 	"fmt"
@@ -30,8 +31,8 @@ func digestEmail(email string) []byte {
 	return digest[:]
 }
 
-func hashPassword(password string) ([]byte, error) {
-	hash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
+func (s *Service) hashPassword(password string) ([]byte, error) {
+	hash, err := bcrypt.GenerateFromPassword([]byte(password), cmp.Or(s.PasswordCost, bcrypt.DefaultCost))
 	if err != nil {
 		return nil, fmt.Errorf("hash password: %w", err)
 	}

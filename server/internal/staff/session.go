@@ -22,7 +22,9 @@ type Service struct {
 	Store store.Store
 	// TokenKey signs bearer tokens.
 	TokenKey []byte
-	Now      func() time.Time
+	// PasswordCost is the bcrypt cost of new hashes; 0 means bcrypt.DefaultCost.
+	PasswordCost int
+	Now          func() time.Time
 }
 
 // Token is the result of a sign-in.

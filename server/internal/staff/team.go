@@ -32,7 +32,7 @@ func (s *Service) CreateUser(ctx context.Context, input model.NewStaffUser) (mod
 	if err != nil {
 		return model.StaffUser{}, err
 	}
-	passwordHash, err := hashPassword(input.Password)
+	passwordHash, err := s.hashPassword(input.Password)
 	if err != nil {
 		return model.StaffUser{}, err
 	}
@@ -63,7 +63,7 @@ func (s *Service) updateUser(ctx context.Context, id uuid.UUID, change model.Sta
 	}
 	var passwordHash []byte
 	if change.Password != nil {
-		if passwordHash, err = hashPassword(*change.Password); err != nil {
+		if passwordHash, err = s.hashPassword(*change.Password); err != nil {
 			return model.StaffUser{}, err
 		}
 	}
