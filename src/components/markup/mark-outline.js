@@ -14,7 +14,7 @@ export function MarkOutline({ PathComponent = Path, strokeWidth, ...pathProps })
         fill={colors.mark}
         fillOpacity={0.16}
         stroke={colors["mark-outline"]}
-        strokeWidth={strokeWidth * 1.6}
+        strokeWidth={strokeWidth * 1.9}
         strokeLinejoin="round"
         {...pathProps}
       />

@@ -9,8 +9,8 @@ import { getMarksPath } from "@/lib/mark-geometry";
 
 // Each pair positions the image and the SVG viewBox identically, which keeps marks on their pixels.
 const FITS = {
-  contain: { contentPosition: "center", preserveAspectRatio: "xMidYMid meet" },
-  cover: { contentPosition: "top", preserveAspectRatio: "xMidYMin slice" },
+  contain: { contentPosition: "center", preserveAspectRatio: "xMidYMid meet", strokeWidth: 2.5 },
+  cover: { contentPosition: "top", preserveAspectRatio: "xMidYMin slice", strokeWidth: 1.5 },
 };
 
 /**
@@ -28,7 +28,7 @@ export const MarkedImage = memo(function MarkedImage({
   style,
   accessibilityLabel,
 }) {
-  const { contentPosition, preserveAspectRatio } = FITS[fit];
+  const { contentPosition, preserveAspectRatio, strokeWidth } = FITS[fit];
   const accessibilityProps = accessibilityLabel
     ? { accessible: true, role: "img", "aria-label": accessibilityLabel }
     : { "aria-hidden": true };
@@ -58,7 +58,7 @@ export const MarkedImage = memo(function MarkedImage({
       >
         <MarkOutline
           d={getMarksPath(marks, { x: 0, y: 0, width, height })}
-          strokeWidth={1.5}
+          strokeWidth={strokeWidth}
           vectorEffect="non-scaling-stroke"
         />
       </Svg>

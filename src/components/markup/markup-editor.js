@@ -66,7 +66,6 @@ export function MarkupEditor({ screenshot, onClose }) {
           label={t("report.markup.undo")}
           icon="corner-up-left"
           variant="secondary"
-
           isDisabled={!editor.hasChanges}
           onPress={editor.undoChange}
         />
@@ -74,16 +73,10 @@ export function MarkupEditor({ screenshot, onClose }) {
           label={t("common.clear")}
           icon="trash-2"
           variant="secondary"
-
           isDisabled={marks.length === 0}
           onPress={editor.clearMarks}
         />
-        <ToolbarButton
-          label={t("common.done")}
-          icon="check"
-
-          onPress={onClose}
-        />
+        <ToolbarButton label={t("common.done")} icon="check" onPress={onClose} />
       </BottomActionBar>
       <ConfirmationDialog
         isOpen={isDiscardDialogOpen}
