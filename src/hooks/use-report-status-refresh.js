@@ -5,12 +5,11 @@ import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { refreshReportStatuses } from "@/lib/store/report-status-thunks";
 
-/** Refreshes the statuses of sent reports on focus and on reconnect. `refresh` is the manual pull. */
+/** Refreshes the statuses of sent reports on focus and on reconnect. */
 export function useReportStatusRefresh() {
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
   const [hasFailed, setHasFailed] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
 
   const fetchStatuses = useCallback(async () => {
     if (isOnline) {
@@ -19,11 +18,5 @@ export function useReportStatusRefresh() {
   }, [dispatch, isOnline]);
   useForegroundEffect(fetchStatuses);
 
-  async function refresh() {
-    setIsRefreshing(true);
-    await fetchStatuses();
-    setIsRefreshing(false);
-  }
-
-  return { hasFailed, isRefreshing, refresh };
+  return { hasFailed, fetchStatuses };
 }

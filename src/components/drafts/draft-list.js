@@ -1,12 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { DraftRow } from "@/components/drafts/draft-row";
-import { ConfirmationDialog, Text, useListContentStyle } from "@/components/ui";
+import { CardList, ConfirmationDialog, Text } from "@/components/ui";
 import { useDateFormat } from "@/hooks/use-date-format";
 import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 import { deleteDraft, openDraft } from "@/lib/store/draft-thunks";
@@ -15,7 +13,7 @@ import { selectReportForm } from "@/lib/store/report-form-slice";
 function SwipeHint() {
   const { t } = useTranslation();
   return (
-    <Text variant="meta" className="pt-1.5 text-center">
+    <Text variant="meta" className="pt-4 text-center">
       {t("report.drafts.swipeHint")}
     </Text>
   );
@@ -24,7 +22,6 @@ function SwipeHint() {
 export function DraftList({ drafts }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const contentStyle = useListContentStyle();
   const { formatRelativeTime } = useDateFormat();
   const [deletion, setDeletion] = useState(null);
   const isOpenInForm = useSelector((state) => selectReportForm(state).id === deletion?.draft.id);
@@ -43,14 +40,12 @@ export function DraftList({ drafts }) {
   const requestDeletion = useCallback((draft, closeRow) => setDeletion({ draft, closeRow }), []);
   const renderItem = useCallback(
     ({ item }) => (
-      <View className="pb-2.5">
-        <DraftRow
-          draft={item}
-          ageLabel={formatRelativeTime(item.updatedAt)}
-          onOpen={open}
-          onDelete={requestDeletion}
-        />
-      </View>
+      <DraftRow
+        draft={item}
+        ageLabel={formatRelativeTime(item.updatedAt)}
+        onOpen={open}
+        onDelete={requestDeletion}
+      />
     ),
     [formatRelativeTime, open, requestDeletion],
   );
@@ -68,13 +63,10 @@ export function DraftList({ drafts }) {
 
   return (
     <>
-      <FlashList
+      <CardList
         data={drafts}
         extraData={visitCount}
-        keyExtractor={(draft) => draft.id}
         renderItem={renderItem}
-        contentContainerStyle={contentStyle}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListFooterComponent={SwipeHint}
       />
       <ConfirmationDialog

@@ -42,7 +42,7 @@ export function MyReportsRow() {
       trailing={
         hasNews ? <Badge tone="link" label={isCompact ? String(newsCount) : newsLabel} /> : null
       }
-      onPress={() => router.push("/my-reports")}
+      onPress={() => router.navigate("/my-reports")}
     />
   );
 }

@@ -27,7 +27,7 @@ export const SentReportCard = memo(function SentReportCard({ report, isNew }) {
   return (
     <Card
       className="gap-2"
-      onPress={verdictId ? () => router.push(`/verdict/${verdictId}`) : undefined}
+      onPress={verdictId ? () => router.navigate(`/verdict/${verdictId}`) : undefined}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <ReportStatusBadge status={status} />

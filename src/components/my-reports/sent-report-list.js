@@ -1,19 +1,18 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { SentReportCard } from "@/components/my-reports/sent-report-card";
-import { Banner, RefreshControl, useListContentStyle } from "@/components/ui";
+import { Banner, CardList, RefreshControl } from "@/components/ui";
 import { useIsOnline } from "@/hooks/use-is-online";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useReportNews } from "@/hooks/use-report-news";
 import { useReportStatusRefresh } from "@/hooks/use-report-status-refresh";
 
 export function SentReportList({ reports }) {
   const { t } = useTranslation();
-  const contentStyle = useListContentStyle();
   const isOnline = useIsOnline();
   const newReportIds = useReportNews();
-  const { hasFailed, isRefreshing, refresh } = useReportStatusRefresh();
+  const { hasFailed, fetchStatuses } = useReportStatusRefresh();
+  const { refreshing, onRefresh } = usePullToRefresh(fetchStatuses);
 
   return (
     <>
@@ -30,19 +29,16 @@ export function SentReportList({ reports }) {
           isFullWidth
           tone="warning"
           message={t("report.myReports.refreshFailed")}
-          action={{ label: t("common.retry"), isLoading: isRefreshing, onPress: refresh }}
+          action={{ label: t("common.retry"), isLoading: refreshing, onPress: onRefresh }}
         />
       ) : null}
-      <FlashList
+      <CardList
         data={reports}
         keyExtractor={(report) => report.reportId}
         renderItem={({ item }) => (
-          <View className="pb-2.5">
-            <SentReportCard report={item} isNew={newReportIds.includes(item.reportId)} />
-          </View>
+          <SentReportCard report={item} isNew={newReportIds.includes(item.reportId)} />
         )}
-        contentContainerStyle={contentStyle}
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+        refreshControl={<RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
       />
     </>
   );
