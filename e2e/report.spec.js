@@ -27,6 +27,16 @@ test("acceptance check 2: a shared article opens New report with its URL", async
   await expect(form.getField("description")).toHaveValue("Big headline");
 });
 
+test("shared text over the limit shows its counter and its error together", async ({ page }) => {
+  await page.goto(`/?shareText=${encodeURIComponent("word ".repeat(500))}`);
+  const error = page.getByText("Description must be at most 2,000 characters");
+
+  await error.scrollIntoViewIfNeeded();
+
+  await expect(error).toBeInViewport();
+  await expect(page.getByText("2499 / 2000")).toBeInViewport();
+});
+
 test("acceptance check 3: a 5-character question is refused", async ({ page, form, database }) => {
   await page.goto("/report");
   await form.fillFields({ ...VALID_FIELDS, question: "True?" });

@@ -8,6 +8,9 @@ import { VerdictMatchCard } from "@/components/report/verdict-match-card";
 import { useVerdictMatches } from "@/hooks/use-verdict-matches";
 import { DESCRIPTION_LIMITS, QUESTION_LIMITS } from "@/lib/validation";
 
+// Longer text scrolls inside its field, so the counter and the error stay in view while it is cut.
+const MAX_FIELD_HEIGHT = 200;
+
 export function ReportFields({ isSubmitAttempted, registerInput, focusField }) {
   const { t } = useTranslation();
   const [focusedField, setFocusedField] = useState(null);
@@ -49,6 +52,7 @@ export function ReportFields({ isSubmitAttempted, registerInput, focusField }) {
         hint={t("report.fields.question.hint")}
         multiline
         minHeight={72}
+        maxHeight={MAX_FIELD_HEIGHT}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => focusField("description")}
@@ -60,6 +64,7 @@ export function ReportFields({ isSubmitAttempted, registerInput, focusField }) {
         counterLimit={DESCRIPTION_LIMITS.max}
         isOptional
         multiline
+        maxHeight={MAX_FIELD_HEIGHT}
       />
       {renderMatchCard("description")}
       <ReportField

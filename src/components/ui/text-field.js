@@ -24,6 +24,7 @@ export function TextField({
   trailing,
   multiline = false,
   minHeight = multiline ? 84 : 48,
+  maxHeight,
   isRounded = false,
   onFocus,
   onBlur,
@@ -67,7 +68,7 @@ export function TextField({
           onFocus={handleFocus}
           onBlur={handleBlur}
           className={`min-w-0 flex-1 pl-3 font-regular text-[16px] text-foreground outline-none ${trailing ? "pr-0" : "pr-3"} ${multiline ? "py-3 leading-[22px]" : "py-2"}`}
-          style={{ minHeight: minHeight - 4 }}
+          style={{ minHeight: minHeight - 4, maxHeight }}
           {...inputProps}
         />
         {trailing}
