@@ -62,6 +62,25 @@ scene("report-form", OPTIONS, async ({ page, t, capture }) => {
   await capture("unreadable-share");
 });
 
+scene("report-share", OPTIONS, async ({ page, t, capture, language }) => {
+  const form = await openForm(page, t);
+  await form.fillFields({ question: QUESTIONS[language][1] });
+  await form.addScreenshots(screenshotPaths.slice(0, 1));
+  const sharedText = `${VALID_FIELDS.url}\n${`${QUESTIONS[language][0]} `.repeat(40)}`;
+  await page.goto(`/?shareText=${encodeURIComponent(sharedText)}`);
+  await waitForText(page, t("report.toasts.previousSaved"));
+  await capture("over-form");
+
+  await page.getByText(t("report.fields.description.errors.too_long")).scrollIntoViewIfNeeded();
+  await capture("long-text");
+
+  // The file chooser stays unanswered, like a picker that is still loading its photos.
+  const fileChooser = page.waitForEvent("filechooser");
+  await form.pressButton("report.screenshots.addLabel");
+  await fileChooser;
+  await capture("importing");
+});
+
 scene("report-matches", async ({ page, t, capture, api, createStaff, language }) => {
   const report = await api.submitReport({ url: VALID_FIELDS.url });
   const claimTitle = {

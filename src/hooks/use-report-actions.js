@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -10,7 +10,7 @@ import { playErrorHaptic, playSuccessHaptic } from "@/lib/haptics";
 import { TEXT_FIELDS } from "@/lib/report/report-form";
 import { saveDraft } from "@/lib/store/draft-thunks";
 import { selectReportForm } from "@/lib/store/report-form-slice";
-import { noticeShown } from "@/lib/store/report-session-slice";
+import { noticeShown, selectNotice } from "@/lib/store/report-session-slice";
 import { submitReport } from "@/lib/store/submission-thunks";
 import { validateReportField } from "@/lib/validation";
 
@@ -19,6 +19,7 @@ export function useReportActions(focusField) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const store = useStore();
+  const navigation = useNavigation();
   const showToast = useToast();
   const { imageFiles } = useServices();
   const [isSubmitAttempted, setIsSubmitAttempted] = useState(false);
@@ -41,6 +42,11 @@ export function useReportActions(focusField) {
     if (reportId) {
       playSuccessHaptic();
       router.push({ pathname: "/sent", params: { reportId } });
+    } else if (selectNotice(store.getState())) {
+      playErrorHaptic();
+      if (!navigation.isFocused()) {
+        showToast({ message: t("report.toasts.notSent"), tone: "danger" });
+      }
     }
   }
 

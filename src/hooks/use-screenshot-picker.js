@@ -5,8 +5,7 @@ import { useDispatch } from "react-redux";
 import { useForegroundEffect } from "@/hooks/use-foreground-effect";
 import { useServices } from "@/hooks/use-services";
 import { useToast } from "@/hooks/use-toast";
-import { confirmPersisted } from "@/lib/store/persistence";
-import { importScreenshots } from "@/lib/store/screenshot-thunks";
+import { pickScreenshots } from "@/lib/store/screenshot-thunks";
 
 export function useScreenshotPicker() {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ export function useScreenshotPicker() {
   }, [isPermissionDenied, photoPicker]);
   useForegroundEffect(recheckPermission);
 
-  async function pickScreenshots(limit) {
+  async function openPicker() {
     if (isPickingRef.current) {
       return;
     }
@@ -32,9 +31,7 @@ export function useScreenshotPicker() {
       const isGranted = await photoPicker.requestPermission();
       setIsPermissionDenied(!isGranted);
       if (isGranted) {
-        // Android may destroy the activity while the picker is open.
-        await dispatch(confirmPersisted("reportForm"));
-        dispatch(importScreenshots(await photoPicker.pickImages(limit)));
+        await dispatch(pickScreenshots());
       }
     } catch {
       showToast({ message: t("report.screenshots.pickerFailed"), tone: "danger" });
@@ -43,5 +40,5 @@ export function useScreenshotPicker() {
     }
   }
 
-  return { isPermissionDenied, pickScreenshots };
+  return { isPermissionDenied, openPicker };
 }

@@ -13,6 +13,7 @@ import {
   openTab,
   pressButton,
   REF_CODE,
+  removeFirstScreenshot,
   renderForm,
   VALID_FIELDS,
 } from "./support";
@@ -96,7 +97,7 @@ describe("Save draft", () => {
   it("deletes a removed screenshot's file only once the draft no longer has it", async () => {
     const { services } = await renderDraft(FIELDS_WITH_SCREENSHOT);
     await pressButton(DRAFT_NAME);
-    await pressButton("Remove screenshot 1");
+    await removeFirstScreenshot();
     expect(services.imageFiles.getFileNames()).toEqual(["a.jpg"]);
 
     await pressButton("Save draft");
@@ -148,7 +149,7 @@ describe("Drafts", () => {
     expect(screen.getByText("File missing")).toBeOnTheScreen();
     expect(screen.getByText("A screenshot is no longer on this phone")).toBeOnTheScreen();
 
-    await pressButton("Remove screenshot 1");
+    await removeFirstScreenshot();
     await pressButton("Report");
 
     expect([...api.reports.values()]).toMatchObject([{ images: [] }]);

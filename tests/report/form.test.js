@@ -1,10 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
+import { Platform } from "react-native";
 
-import { selectDraftCount } from "@/lib/store/drafts-slice";
+import { selectDrafts } from "@/lib/store/drafts-slice";
+import { addCleanup } from "@tests/support/cleanups";
 
 import {
   buildScreenshot,
+  emitShare,
   fillFields,
   getField,
   pressButton,
@@ -12,7 +15,11 @@ import {
   VALID_FIELDS,
 } from "./support";
 
-jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
+jest.mock("expo-clipboard", () => ({
+  getStringAsync: jest.fn(),
+  getUrlAsync: jest.fn(),
+  hasStringAsync: jest.fn(),
+}));
 
 describe("validation", () => {
   it("acceptance check 3: refuses a 5-character question and sends nothing", async () => {
@@ -76,9 +83,26 @@ describe("validation", () => {
   });
 });
 
+describe("a notice", () => {
+  it("makes room for the keyboard when a field gains focus", async () => {
+    await renderForm();
+    await pressButton("Save draft");
+
+    fireEvent(getField("question"), "focus");
+
+    expect(screen.queryByText("Nothing to save yet")).toBeNull();
+  });
+});
+
 describe("Paste", () => {
+  function setClipboard({ text = "", url = null }) {
+    Clipboard.hasStringAsync.mockResolvedValue(text !== "");
+    Clipboard.getStringAsync.mockResolvedValue(text);
+    Clipboard.getUrlAsync.mockResolvedValue(url);
+  }
+
   it("puts the copied link in its field and the text around it in the description", async () => {
-    Clipboard.getStringAsync.mockResolvedValue("Big headline https://news.example/a");
+    setClipboard({ text: "Big headline https://news.example/a" });
     await renderForm({ description: "From a group chat" });
 
     await pressButton("Paste");
@@ -87,8 +111,28 @@ describe("Paste", () => {
     expect(getField("description").props.value).toBe("From a group chat\nBig headline");
   });
 
+  it("takes a link that iOS holds as a URL item", async () => {
+    await renderForm();
+    const replacedProperty = jest.replaceProperty(Platform, "OS", "ios");
+    addCleanup(() => replacedProperty.restore());
+    setClipboard({ url: VALID_FIELDS.url });
+
+    await pressButton("Paste");
+
+    expect(getField("url")).toHaveDisplayValue(VALID_FIELDS.url);
+  });
+
+  it("also splits text that the system's menu pastes into the link field", async () => {
+    await renderForm();
+
+    fillFields({ url: "Big headline https://news.example/a" });
+
+    expect(getField("url")).toHaveDisplayValue("https://news.example/a");
+    expect(getField("description")).toHaveDisplayValue("Big headline");
+  });
+
   it("says when the clipboard is empty", async () => {
-    Clipboard.getStringAsync.mockResolvedValue("");
+    setClipboard({});
     await renderForm();
 
     await pressButton("Paste");
@@ -117,6 +161,15 @@ describe("unsaved content", () => {
     expect(getField("question")).toHaveDisplayValue(VALID_FIELDS.question);
   });
 
+  it("of a share is not offered to a Start over question that was already open", async () => {
+    const app = await renderForm(VALID_FIELDS);
+    await pressButton("Start over");
+
+    await emitShare(app, { text: "https://other.example/post" });
+
+    expect(screen.queryByText("Start over?")).toBeNull();
+  });
+
   it("is removed with its files when Start over is confirmed", async () => {
     const app = await renderForm({ ...VALID_FIELDS, screenshots: [buildScreenshot("a.jpg")] });
 
@@ -125,6 +178,6 @@ describe("unsaved content", () => {
 
     expect(getField("question")).toHaveDisplayValue("");
     expect(app.services.imageFiles.getFileNames()).toEqual([]);
-    expect(selectDraftCount(app.store.getState())).toBe(0);
+    expect(selectDrafts(app.store.getState())).toEqual([]);
   });
 });

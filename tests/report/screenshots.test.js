@@ -1,10 +1,20 @@
 import { screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
+import { selectDrafts } from "@/lib/store/drafts-slice";
 import { createPhotoPicker } from "@tests/services/photo-picker";
+import { changeAppState } from "@tests/support/app-state";
 import { advanceTime } from "@tests/support/render-app";
 
-import { buildScreenshot, pressButton, REF_CODE, renderForm, VALID_FIELDS } from "./support";
+import {
+  buildScreenshot,
+  createDeferred,
+  emitShare,
+  pressButton,
+  REF_CODE,
+  removeFirstScreenshot,
+  renderForm,
+  VALID_FIELDS,
+} from "./support";
 
 const PERMISSION_MESSAGE = "Allow photo access in Settings";
 
@@ -38,9 +48,7 @@ describe("refused photo access", () => {
     const { services } = await renderWithDeniedPermission();
     services.photoPicker.setPermissionGranted(true);
 
-    const [, notifyAppState] = AppState.addEventListener.mock.lastCall;
-    notifyAppState("active");
-    await advanceTime(100);
+    await changeAppState("active");
 
     expect(screen.queryByText(PERMISSION_MESSAGE)).toBeNull();
   });
@@ -89,20 +97,77 @@ describe("adding screenshots", () => {
   });
 });
 
+describe("a picker that is still loading the chosen photos", () => {
+  async function openSlowPicker() {
+    const app = await renderForm(VALID_FIELDS);
+    const picking = createDeferred();
+    app.services.photoPicker.pickImages.mockReturnValue(picking.promise);
+    await pressButton("Add screenshot");
+    return { ...app, picking };
+  }
+
+  it("holds back Report", async () => {
+    await openSlowPicker();
+
+    expect(screen.getByRole("button", { name: "Report" })).toBeDisabled();
+  });
+
+  it("frees Report when it fails", async () => {
+    const { picking } = await openSlowPicker();
+
+    picking.reject(new Error("iCloud download failed"));
+    await advanceTime(100);
+
+    expect(screen.getByText("Couldn't open your photos. Try again.")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Report" })).toBeEnabled();
+  });
+
+  it("adds the photos to their own report after a share has replaced it", async () => {
+    const app = await openSlowPicker();
+    await emitShare(app, { text: "https://other.example/post" });
+
+    app.picking.resolve(["photo.png"]);
+    await advanceTime(100);
+
+    expect(selectDrafts(app.store.getState())).toMatchObject([
+      { ...VALID_FIELDS, screenshots: [{ fileName: "screenshot-1.jpg" }] },
+    ]);
+  });
+});
+
+describe("a thumbnail", () => {
+  it("shows the number of its marks, which its crop may hide", async () => {
+    const marks = Array(3).fill({ x: 0, y: 0.9, w: 1, h: 0.1 });
+
+    await renderForm({ screenshots: [buildScreenshot("a.jpg", marks)] });
+
+    expect(screen.getByText("3", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});
+
 describe("removing a screenshot", () => {
   it("deletes its file", async () => {
     const { services } = await renderForm({ screenshots: [buildScreenshot("a.jpg")] });
 
-    await pressButton("Remove screenshot 1");
+    await removeFirstScreenshot();
 
     expect(services.imageFiles.getFileNames()).toEqual([]);
   });
 
-  it("asks first when it has marks", async () => {
+  it("asks first, because a shared image may exist nowhere else", async () => {
+    await renderForm({ screenshots: [buildScreenshot("a.jpg")] });
+
+    await pressButton("Remove screenshot 1");
+    await pressButton("Keep it");
+
+    expect(screen.getByText("1 of 5")).toBeOnTheScreen();
+  });
+
+  it("says that its marks go with it", async () => {
     await renderForm({ screenshots: [buildScreenshot("a.jpg", [{ x: 0, y: 0, w: 1, h: 1 }])] });
 
     await pressButton("Remove screenshot 1");
-    expect(screen.getByText("1 of 5")).toBeOnTheScreen();
+    expect(screen.getByText("Its marks will be removed too.")).toBeOnTheScreen();
     await pressButton("Remove screenshot");
 
     expect(screen.getByText("0 of 5")).toBeOnTheScreen();
@@ -112,7 +177,7 @@ describe("removing a screenshot", () => {
     const { services } = await renderForm({ screenshots: [buildScreenshot("a.jpg")] });
     services.storage.failWrites();
 
-    await pressButton("Remove screenshot 1");
+    await removeFirstScreenshot();
 
     expect(services.imageFiles.getFileNames()).toEqual(["a.jpg"]);
   });

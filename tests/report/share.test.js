@@ -7,7 +7,9 @@ import { advanceTime, renderApp } from "@tests/support/render-app";
 
 import {
   buildScreenshot,
+  createDeferred,
   emitShare,
+  fillFields,
   getField,
   pressButton,
   renderForm,
@@ -91,6 +93,46 @@ describe("an incoming share", () => {
     expect(selectDrafts(app.store.getState())).toEqual([]);
   });
 
+  it("imports an image once when the system delivers it twice", async () => {
+    const app = await renderApp();
+    app.services.imageFiles.importImage.mockReturnValueOnce(createDeferred().promise);
+
+    await emitShare(app, { imageUris: ["file:///shared/image.png"] });
+    await emitShare(app, { imageUris: ["file:///shared/image.png"] });
+
+    expect(app.services.imageFiles.importImage).toHaveBeenCalledTimes(1);
+  });
+
+  it("takes another image that Android copied to the same path", async () => {
+    const app = await renderApp();
+
+    await emitShare(app, { imageUris: ["file:///cache/image.png"] });
+    await emitShare(app, { imageUris: ["file:///cache/image.png"] });
+
+    expect(app.services.imageFiles.getFileNames()).toHaveLength(2);
+  });
+
+  it("fills in the same link again after the field was cleared", async () => {
+    const app = await renderApp();
+    await emitShare(app, { text: SHARED_URL });
+    await pressButton("Clear the link");
+
+    await emitShare(app, { text: SHARED_URL });
+
+    expect(getField("url")).toHaveDisplayValue(SHARED_URL);
+  });
+
+  it("keeps the typed question when Android repeats the share after a restart", async () => {
+    const firstApp = await renderApp();
+    await emitShare(firstApp, { text: SHARED_URL });
+    fillFields({ question: "Half a quest" });
+    const shareIntent = createColdShare({ text: SHARED_URL });
+
+    await firstApp.restart({ services: { ...firstApp.services, shareIntent } });
+
+    expect(getField("question")).toHaveDisplayValue("Half a quest");
+  });
+
   it("saves the form of the previous run on a cold start", async () => {
     const firstApp = await renderForm({ question: "Half a quest" });
     const shareIntent = createColdShare({ text: SHARED_URL });
@@ -112,14 +154,12 @@ describe("an incoming share", () => {
 
   it("keeps an image that was still importing when the next share came", async () => {
     const app = await renderApp();
-    let finishImport;
-    app.services.imageFiles.importImage.mockReturnValueOnce(
-      new Promise((resolve) => (finishImport = resolve)),
-    );
+    const slowImport = createDeferred();
+    app.services.imageFiles.importImage.mockReturnValueOnce(slowImport.promise);
     await emitShare(app, { imageUris: ["file:///shared/slow.png"] });
     await emitShare(app, { text: SHARED_URL });
 
-    finishImport([{ fileName: "slow.jpg", width: 10, height: 20 }]);
+    slowImport.resolve([{ fileName: "slow.jpg", width: 10, height: 20 }]);
     await advanceTime(100);
 
     expect(selectDrafts(app.store.getState())).toMatchObject([

@@ -1,25 +1,22 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { selectDrafts } from "@/lib/store/drafts-slice";
-import { selectSentReports } from "@/lib/store/sent-reports-slice";
 import { networkError, problem } from "@tests/support/fake-api";
 import { advanceTime } from "@tests/support/render-app";
 
 import {
   buildScreenshot,
   emitShare,
-  fillFields,
   getField,
   openTab,
   pressButton,
   REF_CODE,
   renderForm,
+  SENT_TITLE,
   VALID_FIELDS,
 } from "./support";
 
-const SENT_TITLE = "Thank you, we will e-mail you the verdict";
 const OFFLINE_TITLE = "You're offline – saved as draft";
-const EDITED_QUESTION = "Do antibiotics cure the flu too?";
 const RETRY_DURATION_MS = 2000;
 const MARK = { x: 0.1, y: 0.2, w: 0.3, h: 0.4 };
 const FIELDS_WITH_SCREENSHOTS = {
@@ -38,15 +35,6 @@ function deferResponse(api, route) {
     respond(handler);
     await advanceTime(100);
   };
-}
-
-async function sendWithLostResponse(api) {
-  api.on("POST /reports", (request) => {
-    api.storeReport(request);
-    return networkError("timeout");
-  });
-  await pressButton("Report");
-  api.on("POST /reports", api.storeReport);
 }
 
 describe("a successful report", () => {
@@ -77,6 +65,17 @@ describe("a successful report", () => {
 
     expect([...services.storage.values.values()].join()).not.toContain(VALID_FIELDS.email);
     expect(services.imageFiles.getFileNames()).toEqual([]);
+  });
+
+  it("shows Sent even when a screenshot's file cannot be deleted", async () => {
+    const { services } = await renderForm(FIELDS_WITH_SCREENSHOTS);
+    services.imageFiles.deleteFile = () => {
+      throw new Error("file is locked");
+    };
+
+    await pressButton("Report");
+
+    expect(screen.getByText(SENT_TITLE)).toBeOnTheScreen();
   });
 
   it("leads to an empty form", async () => {
@@ -231,6 +230,17 @@ describe("a refused report", () => {
     expect(getField("url")).toHaveDisplayValue(VALID_FIELDS.url);
   });
 
+  it("is announced on the tab that the user has moved to", async () => {
+    const { api } = await renderForm(VALID_FIELDS);
+    const respond = deferResponse(api, "POST /reports");
+    await pressButton("Report");
+    await openTab(/Verdicts/);
+
+    await respond(() => problem(503, "unavailable"));
+
+    expect(screen.getByText(/^Your report was not sent/)).toBeOnTheScreen();
+  });
+
   it("shows the server's field error beside the field", async () => {
     const { api } = await renderForm(VALID_FIELDS);
     const errors = [{ field: "email", code: "invalid_email" }];
@@ -239,83 +249,6 @@ describe("a refused report", () => {
     await pressButton("Report");
 
     expect(screen.getByText("Enter a valid e-mail address")).toBeOnTheScreen();
-  });
-});
-
-describe("a lost response", () => {
-  it("followed by a retry gives one report", async () => {
-    const { api } = await renderForm(VALID_FIELDS);
-    await sendWithLostResponse(api);
-    expect(screen.getByText("Couldn't send the report")).toBeOnTheScreen();
-
-    await pressButton("Report");
-
-    expect(api.reports.size).toBe(1);
-    expect(screen.getByText(REF_CODE)).toBeOnTheScreen();
-  });
-
-  it("followed by an edit and a restart says that the earlier version arrived", async () => {
-    const firstApp = await renderForm(VALID_FIELDS);
-    await sendWithLostResponse(firstApp.api);
-    fillFields({ question: EDITED_QUESTION });
-    const { store } = await firstApp.restart({ url: "/report" });
-
-    await pressButton("Report");
-
-    expect(screen.getByText("Your earlier version arrived")).toBeOnTheScreen();
-    await pressButton("Back to the form");
-    expect(getField("question")).toHaveDisplayValue(EDITED_QUESTION);
-    expect(selectSentReports(store.getState())).toMatchObject([
-      { question: VALID_FIELDS.question },
-    ]);
-  });
-
-  it("lets the edits be sent as a second report", async () => {
-    const { api } = await renderForm(VALID_FIELDS);
-    await sendWithLostResponse(api);
-    fillFields({ question: EDITED_QUESTION });
-    await pressButton("Report");
-
-    await pressButton("Send edits as a new report");
-
-    const actual = [...api.reports.values()].map(({ question }) => question);
-    expect(actual).toEqual([VALID_FIELDS.question, EDITED_QUESTION]);
-  });
-
-  it("keeps the edits when the earlier version arrives after the status check", async () => {
-    const { api } = await renderForm(VALID_FIELDS);
-    await sendWithLostResponse(api);
-    api.on("GET /reports/status", { items: [] });
-    fillFields({ question: EDITED_QUESTION });
-
-    await pressButton("Report");
-
-    expect(screen.getByText("Your earlier version arrived")).toBeOnTheScreen();
-  });
-
-  it("does not take a refused version for the one that arrived", async () => {
-    const { api } = await renderForm(VALID_FIELDS);
-    api.on("POST /reports", () => problem(429, "daily_limit_reached"));
-    await pressButton("Report");
-    fillFields({ question: EDITED_QUESTION });
-    await sendWithLostResponse(api);
-
-    await pressButton("Report");
-
-    expect(screen.getByText(SENT_TITLE)).toBeOnTheScreen();
-  });
-
-  it("sends the edits when the earlier version never arrived", async () => {
-    const { api } = await renderForm(VALID_FIELDS);
-    api.on("POST /reports", () => networkError("timeout"));
-    await pressButton("Report");
-    api.on("POST /reports", api.storeReport);
-    fillFields({ question: EDITED_QUESTION });
-
-    await pressButton("Report");
-
-    expect([...api.reports.values()]).toMatchObject([{ question: EDITED_QUESTION }]);
-    expect(screen.getByText(SENT_TITLE)).toBeOnTheScreen();
   });
 });
 
@@ -336,6 +269,21 @@ describe("a share that arrives while a report is being sent", () => {
     expect(getField("url")).toHaveDisplayValue("https://other.example/post");
     expect(screen.getByText(`Your previous report was sent as ${REF_CODE}.`)).toBeOnTheScreen();
     expect(selectDrafts(store.getState())).toEqual([]);
+  });
+
+  it("can be edited at once", async () => {
+    await shareDuringRequest();
+
+    expect(getField("question")).toHaveProp("readOnly", false);
+  });
+
+  it("does not unlock the report when that is reopened from Drafts", async () => {
+    await shareDuringRequest();
+
+    await openTab(/Drafts/);
+    await pressButton(/Do antibiotics cure a cold/);
+
+    expect(getField("question")).toHaveProp("readOnly", true);
   });
 
   it("leaves the report in Drafts when it fails", async () => {

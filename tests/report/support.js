@@ -7,6 +7,7 @@ import { createFakeApi, reply } from "@tests/support/fake-api";
 import { advanceTime, renderApp } from "@tests/support/render-app";
 
 export const REF_CODE = "7K4MQ9XD";
+export const SENT_TITLE = "Thank you, we will e-mail you the verdict";
 
 export const VALID_FIELDS = {
   url: "https://news.example/article/42",
@@ -36,6 +37,11 @@ export async function pressButton(name, durationMs = 100) {
   await advanceTime(durationMs);
 }
 
+export async function removeFirstScreenshot() {
+  await pressButton("Remove screenshot 1");
+  await pressButton("Remove screenshot");
+}
+
 export async function openTab(name) {
   fireEvent.press(screen.getByRole("tab", { name }));
   await advanceTime(100);
@@ -44,6 +50,12 @@ export async function openTab(name) {
 export async function emitShare(app, share) {
   act(() => app.services.shareIntent.emitShare(share));
   await advanceTime(100);
+}
+
+export function createDeferred() {
+  const deferred = {};
+  deferred.promise = new Promise((resolve, reject) => Object.assign(deferred, { resolve, reject }));
+  return deferred;
 }
 
 export function buildScreenshot(fileName, marks = []) {

@@ -17,9 +17,9 @@ export default function ReportScreen() {
       <AppBar
         title={t(isDraft ? "report.form.draftTitle" : "report.form.title")}
         leading="logo"
-        trailing={<ClearFormButton />}
+        trailing={<ClearFormButton key={formId} />}
       />
-      {/* The key resets the scroll position and the shown errors when another report is loaded. */}
+      {/* The keys reset the scroll position, errors and dialogs when another report is loaded. */}
       <ReportForm key={formId} />
     </Screen>
   );

@@ -6,10 +6,10 @@ import { ConfirmationDialog, IconButton } from "@/components/ui";
 import { isFormEmpty } from "@/lib/report/report-form";
 import { clearForm, selectHasUnsavedContent } from "@/lib/store/draft-thunks";
 import { selectReportForm } from "@/lib/store/report-form-slice";
-import { selectIsSending, selectPendingImageCount } from "@/lib/store/report-session-slice";
+import { selectIsFormLocked, selectIsImporting } from "@/lib/store/report-session-slice";
 
 function selectIsBusy(state) {
-  return selectIsSending(state) || selectPendingImageCount(state) > 0;
+  return selectIsFormLocked(state) || selectIsImporting(state);
 }
 
 /** Empties the form, after a confirmation when no draft holds its content. */

@@ -3,8 +3,13 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 
 import { Text, TextField } from "@/components/ui";
+import { pasteLink } from "@/lib/store/draft-thunks";
 import { fieldChanged, selectReportForm } from "@/lib/store/report-form-slice";
-import { selectIsSending, selectNotice } from "@/lib/store/report-session-slice";
+import {
+  noticeDismissed,
+  selectIsFormLocked,
+  selectNotice,
+} from "@/lib/store/report-session-slice";
 import { countCharacters, validateReportField } from "@/lib/validation";
 
 function selectServerErrorCode(state, field) {
@@ -37,7 +42,7 @@ export function ReportField({
   const dispatch = useDispatch();
   const value = useSelector((state) => selectReportForm(state)[field]);
   const serverErrorCode = useSelector((state) => selectServerErrorCode(state, field));
-  const isSending = useSelector(selectIsSending);
+  const isLocked = useSelector(selectIsFormLocked);
   const [isTouched, setIsTouched] = useState(false);
 
   const errorCode = validateReportField(field, value) ?? serverErrorCode;
@@ -46,6 +51,20 @@ export function ReportField({
     `report.fields.${field}.errors.${errorCode}`,
     "report.fields.invalidCharacters",
   ];
+
+  function handleChangeText(text) {
+    // The system's paste menu fills the empty URL field as the Paste button does.
+    const isPastedLink = field === "url" && value === "" && text.length > 1;
+    dispatch(isPastedLink ? pasteLink(text) : fieldChanged({ field, value: text }));
+  }
+
+  function handleFocus() {
+    // On a small phone, the notice and the keyboard together would cover the field.
+    if (!serverErrorCode) {
+      dispatch(noticeDismissed());
+    }
+    onFocusChange(field);
+  }
 
   function handleBlur() {
     setIsTouched(value !== "");
@@ -60,9 +79,9 @@ export function ReportField({
       placeholder={t(`report.fields.${field}.placeholder`)}
       value={value}
       error={errorCode && isErrorShown ? t(errorKeys) : undefined}
-      readOnly={isSending}
-      onChangeText={(text) => dispatch(fieldChanged({ field, value: text }))}
-      onFocus={() => onFocusChange(field)}
+      readOnly={isLocked}
+      onChangeText={handleChangeText}
+      onFocus={handleFocus}
       onBlur={handleBlur}
       {...textFieldProps}
     />

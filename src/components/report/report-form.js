@@ -7,12 +7,12 @@ import { ReportNotice } from "@/components/report/report-notice";
 import { SendingProgress } from "@/components/report/sending-progress";
 import { Button, FormLayout } from "@/components/ui";
 import { useReportActions } from "@/hooks/use-report-actions";
-import { selectIsSending, selectPendingImageCount } from "@/lib/store/report-session-slice";
+import { selectIsImporting, selectIsSending } from "@/lib/store/report-session-slice";
 
 export function ReportForm() {
   const { t } = useTranslation();
   const isSending = useSelector(selectIsSending);
-  const isImporting = useSelector((state) => selectPendingImageCount(state) > 0);
+  const isImporting = useSelector(selectIsImporting);
   const inputsRef = useRef({});
 
   function registerInput(field, input) {

@@ -29,12 +29,13 @@ export function ReportNotice({ onSubmit }) {
     return null;
   }
   if (notice.type === "earlierVersionArrived") {
+    const textKey = notice.mayIncludeEdits ? "unknownVersion" : "earlierVersion";
     return (
       <ConfirmationDialog
         isOpen
         icon="inbox"
-        title={t("report.earlierVersion.title")}
-        message={t("report.earlierVersion.message", { refCode: notice.refCode })}
+        title={t(`report.${textKey}.title`)}
+        message={t(`report.${textKey}.message`, { refCode: notice.refCode })}
         confirmLabel={t("report.earlierVersion.confirm")}
         cancelLabel={t("report.earlierVersion.cancel")}
         onConfirm={onSubmit}

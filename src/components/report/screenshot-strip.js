@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -8,7 +8,7 @@ import { Banner, ConfirmationDialog, FieldLabel, Text } from "@/components/ui";
 import { useScreenshotPicker } from "@/hooks/use-screenshot-picker";
 import { useServices } from "@/hooks/use-services";
 import { selectScreenshots } from "@/lib/store/report-form-slice";
-import { selectIsSending, selectPendingImageCount } from "@/lib/store/report-session-slice";
+import { selectIsFormLocked, selectPendingImageCount } from "@/lib/store/report-session-slice";
 import { removeScreenshot } from "@/lib/store/screenshot-thunks";
 import { MAX_SCREENSHOT_COUNT } from "@/lib/validation";
 
@@ -22,23 +22,12 @@ export const ScreenshotStrip = memo(function ScreenshotStrip() {
   const { linking } = useServices();
   const screenshots = useSelector(selectScreenshots);
   const pendingImageCount = useSelector(selectPendingImageCount);
-  const isSending = useSelector(selectIsSending);
-  const { isPermissionDenied, pickScreenshots } = useScreenshotPicker();
+  const isLocked = useSelector(selectIsFormLocked);
+  const { isPermissionDenied, openPicker } = useScreenshotPicker();
   const [screenshotToRemove, setScreenshotToRemove] = useState(null);
   const freeSlotCount = MAX_SCREENSHOT_COUNT - screenshots.length - pendingImageCount;
 
-  // A screenshot can be added again from the library; its marks cannot, so only they need a question.
-  const requestRemoval = useCallback(
-    (screenshot) => {
-      if (screenshot.marks.length > 0) {
-        setScreenshotToRemove(screenshot);
-      } else {
-        dispatch(removeScreenshot(screenshot));
-      }
-    },
-    [dispatch],
-  );
-
+  // Removal is always confirmed: a shared image may exist nowhere else on the phone.
   function confirmRemoval() {
     dispatch(removeScreenshot(screenshotToRemove));
     setScreenshotToRemove(null);
@@ -73,18 +62,15 @@ export const ScreenshotStrip = memo(function ScreenshotStrip() {
             key={screenshot.fileName}
             screenshot={screenshot}
             number={index + 1}
-            isDisabled={isSending}
-            onRemove={requestRemoval}
+            isDisabled={isLocked}
+            onRemove={setScreenshotToRemove}
           />
         ))}
         {Array.from({ length: pendingImageCount }, (_, index) => (
           <PendingTile key={index} />
         ))}
         {freeSlotCount > 0 ? (
-          <AddTile
-            isDisabled={isSending || pendingImageCount > 0}
-            onPress={() => pickScreenshots(freeSlotCount)}
-          />
+          <AddTile isDisabled={isLocked || pendingImageCount > 0} onPress={openPicker} />
         ) : null}
         <Text
           variant="meta"
@@ -99,7 +85,9 @@ export const ScreenshotStrip = memo(function ScreenshotStrip() {
         isDestructive
         icon="trash-2"
         title={t("report.screenshots.removeTitle")}
-        message={t("report.screenshots.removeMessage")}
+        message={t(
+          `report.screenshots.${screenshotToRemove?.marks.length ? "removeMarkedMessage" : "removeMessage"}`,
+        )}
         confirmLabel={t("report.screenshots.removeConfirm")}
         cancelLabel={t("report.drafts.keep")}
         onConfirm={confirmRemoval}

@@ -14,6 +14,21 @@ function TileSlot({ children }) {
   return <View className="pr-2.5 pt-2.5">{children}</View>;
 }
 
+// The thumbnail crops the image, so it may show none of the marks.
+function MarkCountBadge({ count }) {
+  return (
+    <View
+      aria-hidden
+      className="absolute bottom-1 left-1 flex-row items-center gap-1 rounded-full bg-mark-outline px-1.5 py-0.5"
+    >
+      <Icon name="edit-2" size={10} color="mark" />
+      <Text variant="captionStrong" color="mark" allowFontScaling={false}>
+        {count}
+      </Text>
+    </View>
+  );
+}
+
 export const ScreenshotTile = memo(function ScreenshotTile({
   screenshot,
   number,
@@ -37,6 +52,7 @@ export const ScreenshotTile = memo(function ScreenshotTile({
         onPress={() => router.navigate({ pathname: "/markup", params: { fileName } })}
       >
         <ScreenshotImage screenshot={screenshot} style={TILE_SIZE} />
+        {hasFile && marks.length > 0 ? <MarkCountBadge count={marks.length} /> : null}
       </Pressable>
       <Pressable
         role="button"

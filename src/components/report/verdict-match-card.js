@@ -12,7 +12,7 @@ function MatchRow({ verdict }) {
     <Pressable
       role="button"
       className="flex-row items-center gap-2 rounded-[12px] bg-surface py-2.5 pl-3 pr-2 active:opacity-70"
-      onPress={() => router.push(`/verdict/${verdict.id}`)}
+      onPress={() => router.navigate(`/verdict/${verdict.id}`)}
     >
       <View className="flex-1 gap-1.5">
         <VerdictBadge value={verdict.value} />

@@ -3,7 +3,7 @@
 
 /** @typedef {import("@/lib/api/schema").components["schemas"]} Schemas */
 
-export const UPLOAD_STALL_TIMEOUT_MS = 15_000;
+const UPLOAD_STALL_TIMEOUT_MS = 15_000;
 const MAX_STATUS_ID_COUNT = 50;
 
 /**

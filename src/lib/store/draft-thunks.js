@@ -4,7 +4,7 @@ import { createReportForm, hasSameContent, isFormEmpty } from "@/lib/report/repo
 import { draftRemoved, draftSaved, selectDraftById } from "@/lib/store/drafts-slice";
 import { confirmPersisted } from "@/lib/store/persistence";
 import { fieldChanged, formReplaced, selectReportForm } from "@/lib/store/report-form-slice";
-import { noticeShown, selectLastShare, shareReceived } from "@/lib/store/report-session-slice";
+import { noticeShown, selectPendingImageUris } from "@/lib/store/report-session-slice";
 import { deleteUnusedFiles, importScreenshots } from "@/lib/store/screenshot-thunks";
 import { toastShown } from "@/lib/store/toast-slice";
 
@@ -128,6 +128,17 @@ export function pasteLink(text) {
   };
 }
 
+// One share can arrive twice: on iOS for its URL and again when the app becomes active, and on
+// Android when the system restarts a task that the share had started.
+function selectIsShareInForm(state, { url, description }, imageUris) {
+  const form = selectReportForm(state);
+  return (
+    form.url === url &&
+    form.description.includes(description) &&
+    imageUris.every((uri) => selectPendingImageUris(state).includes(uri))
+  );
+}
+
 /** @param {import("@/lib/device/share-intent").Share} share */
 export function receiveShare({ text, imageUris }) {
   return async (dispatch, getState) => {
@@ -135,18 +146,10 @@ export function receiveShare({ text, imageUris }) {
       dispatch(noticeShown({ type: "unreadableShare" }));
       return;
     }
-    // iOS can deliver one share twice: for its URL, and again when the app becomes active.
-    const signature = JSON.stringify([text, imageUris]);
-    const lastShare = selectLastShare(getState());
-    if (
-      lastShare?.signature === signature &&
-      lastShare.formId === selectReportForm(getState()).id
-    ) {
-      return;
-    }
     const { url, remainingText } = extractLink(text);
     const form = createReportForm({ url, description: remainingText });
-    dispatch(shareReceived({ signature, formId: form.id }));
-    await Promise.all([dispatch(replaceForm(form)), dispatch(importScreenshots(imageUris))]);
+    if (!selectIsShareInForm(getState(), form, imageUris)) {
+      await Promise.all([dispatch(replaceForm(form)), dispatch(importScreenshots(imageUris))]);
+    }
   };
 }

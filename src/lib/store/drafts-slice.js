@@ -32,8 +32,6 @@ const draftsSlice = createSlice({
 export const draftsReducer = draftsSlice.reducer;
 export const { draftRemoved, draftSaved } = draftsSlice.actions;
 
-export const {
-  selectAll: selectDrafts,
-  selectById: selectDraftById,
-  selectTotal: selectDraftCount,
-} = draftsAdapter.getSelectors((state) => state.drafts);
+export const { selectAll: selectDrafts, selectById: selectDraftById } = draftsAdapter.getSelectors(
+  (state) => state.drafts,
+);

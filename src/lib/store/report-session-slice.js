@@ -5,6 +5,7 @@ import {
   formReplaced,
   screenshotRemoved,
   screenshotsAdded,
+  selectReportForm,
 } from "@/lib/store/report-form-slice";
 
 const isFormChange = isAnyOf(formReplaced, fieldChanged, screenshotsAdded, screenshotRemoved);
@@ -13,24 +14,26 @@ const isFormChange = isAnyOf(formReplaced, fieldChanged, screenshotsAdded, scree
 const reportSessionSlice = createSlice({
   name: "reportSession",
   initialState: {
-    isSending: false,
+    /** A share can open another form while this one is being sent. */
+    sendingFormId: null,
     /** `{ imageIndex, imageCount, fraction }` while screenshots upload; `fraction` covers them all. */
     uploadProgress: null,
     /** Keys of finished uploads, so that a retry sends only the remaining screenshots. */
     storageKeysByFileName: {},
-    pendingImageCount: 0,
-    /** `{ signature, formId }` of the latest share and the form that it filled. */
-    lastShare: null,
+    /** True until the photo picker returns, which on iOS can be long after it has closed. */
+    isPicking: false,
+    /** Source images that are being imported. */
+    pendingImageUris: [],
     /** `{ type, ...parameters }`: why the last Report or Save draft did not complete. */
     notice: null,
   },
   reducers: {
-    sendingStarted(state) {
-      state.isSending = true;
+    sendingStarted(state, { payload: formId }) {
+      state.sendingFormId = formId;
       state.notice = null;
     },
     sendingFinished(state) {
-      state.isSending = false;
+      state.sendingFormId = null;
       state.uploadProgress = null;
     },
     uploadProgressed(state, { payload: uploadProgress }) {
@@ -42,14 +45,17 @@ const reportSessionSlice = createSlice({
     storageKeysInvalidated(state) {
       state.storageKeysByFileName = {};
     },
-    importQueued(state, { payload: imageCount }) {
-      state.pendingImageCount += imageCount;
+    pickingStarted(state) {
+      state.isPicking = true;
     },
-    importFinished(state) {
-      state.pendingImageCount -= 1;
+    pickingFinished(state) {
+      state.isPicking = false;
     },
-    shareReceived(state, { payload: lastShare }) {
-      state.lastShare = lastShare;
+    importQueued(state, { payload: uris }) {
+      state.pendingImageUris.push(...uris);
+    },
+    importFinished(state, { payload: uri }) {
+      state.pendingImageUris.splice(state.pendingImageUris.indexOf(uri), 1);
     },
     noticeShown(state, { payload: notice }) {
       state.notice = notice;
@@ -72,17 +78,22 @@ export const {
   importQueued,
   noticeDismissed,
   noticeShown,
+  pickingFinished,
+  pickingStarted,
   sendingFinished,
   sendingStarted,
-  shareReceived,
   storageKeysInvalidated,
   uploadProgressed,
 } = reportSessionSlice.actions;
 
-export const selectIsSending = (state) => state.reportSession.isSending;
+export const selectIsSending = (state) => state.reportSession.sendingFormId !== null;
+export const selectIsFormLocked = (state) =>
+  state.reportSession.sendingFormId === selectReportForm(state).id;
 export const selectUploadProgress = (state) => state.reportSession.uploadProgress;
-export const selectPendingImageCount = (state) => state.reportSession.pendingImageCount;
-export const selectLastShare = (state) => state.reportSession.lastShare;
+export const selectPendingImageUris = (state) => state.reportSession.pendingImageUris;
+export const selectPendingImageCount = ({ reportSession }) =>
+  reportSession.pendingImageUris.length + (reportSession.isPicking ? 1 : 0);
+export const selectIsImporting = (state) => selectPendingImageCount(state) > 0;
 export const selectNotice = (state) => state.reportSession.notice;
 export const selectStorageKey = (state, fileName) =>
   state.reportSession.storageKeysByFileName[fileName];

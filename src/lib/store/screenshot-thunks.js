@@ -7,7 +7,12 @@ import {
   screenshotsAdded,
   selectReportForm,
 } from "@/lib/store/report-form-slice";
-import { importFinished, importQueued } from "@/lib/store/report-session-slice";
+import {
+  importFinished,
+  importQueued,
+  pickingFinished,
+  pickingStarted,
+} from "@/lib/store/report-session-slice";
 import { toastShown } from "@/lib/store/toast-slice";
 import { MAX_SCREENSHOT_COUNT } from "@/lib/validation";
 
@@ -33,20 +38,26 @@ function showImportToast(key, count, tone) {
   return toastShown({ message: i18n.t(`report.screenshots.${key}`, { count }), tone });
 }
 
-/** Imports images into the form's free screenshot slots, in order, and reports any left out. */
-export function importScreenshots(sourceUris) {
+function selectFreeSlotCount(state, formId) {
+  return MAX_SCREENSHOT_COUNT - selectFormOrDraft(state, formId).screenshots.length;
+}
+
+/**
+ * Imports images into a form's free screenshot slots, in order, and reports any left out.
+ * `targetFormId` defaults to the open form.
+ */
+export function importScreenshots(sourceUris, targetFormId) {
   return async (dispatch, getState, { imageFiles }) => {
-    const formId = selectReportForm(getState()).id;
-    const countFreeSlots = () =>
-      MAX_SCREENSHOT_COUNT - selectFormOrDraft(getState(), formId).screenshots.length;
-    const acceptedUris = sourceUris.slice(0, countFreeSlots());
+    const formId = targetFormId ?? selectReportForm(getState()).id;
+    const acceptedUris = sourceUris.slice(0, selectFreeSlotCount(getState(), formId));
     let failedCount = 0;
 
-    dispatch(importQueued(acceptedUris.length));
+    dispatch(importQueued(acceptedUris));
     for (const [index, uri] of acceptedUris.entries()) {
       const laterImageCount = acceptedUris.length - index - 1;
+      const maxPartCount = selectFreeSlotCount(getState(), formId) - laterImageCount;
       try {
-        const parts = await imageFiles.importImage(uri, countFreeSlots() - laterImageCount);
+        const parts = await imageFiles.importImage(uri, maxPartCount);
         dispatch(attachScreenshots(formId, parts));
         if (parts.length > 1) {
           dispatch(showImportToast("split", parts.length, "neutral"));
@@ -54,7 +65,7 @@ export function importScreenshots(sourceUris) {
       } catch {
         failedCount += 1;
       } finally {
-        dispatch(importFinished());
+        dispatch(importFinished(uri));
       }
     }
 
@@ -66,12 +77,28 @@ export function importScreenshots(sourceUris) {
   };
 }
 
+/** Opens the photo picker, and imports the chosen images into the form that is open now. */
+export function pickScreenshots() {
+  return async (dispatch, getState, { photoPicker }) => {
+    const formId = selectReportForm(getState()).id;
+    dispatch(pickingStarted());
+    try {
+      // Android may destroy the activity while the picker is open.
+      await dispatch(confirmPersisted("reportForm"));
+      const uris = await photoPicker.pickImages(selectFreeSlotCount(getState(), formId));
+      dispatch(importScreenshots(uris, formId));
+    } finally {
+      dispatch(pickingFinished());
+    }
+  };
+}
+
 /**
  * Deletes the files of `screenshots` that neither the form nor a draft refers to. It deletes
  * nothing unless storage holds the current state, because older state may still need them.
  */
 export function deleteUnusedFiles(screenshots) {
-  return async (dispatch, getState, { imageFiles }) => {
+  return async (dispatch, getState, { crashReporter, imageFiles }) => {
     const isStorageCurrent =
       dispatch(isStateRestored("drafts")) &&
       (await dispatch(confirmPersisted("drafts"))) &&
@@ -83,9 +110,14 @@ export function deleteUnusedFiles(screenshots) {
     const usedFileNames = new Set(
       forms.flatMap((form) => form.screenshots.map(({ fileName }) => fileName)),
     );
-    screenshots
-      .filter(({ fileName }) => !usedFileNames.has(fileName))
-      .forEach(({ fileName }) => imageFiles.deleteFile(fileName));
+    try {
+      screenshots
+        .filter(({ fileName }) => !usedFileNames.has(fileName))
+        .forEach(({ fileName }) => imageFiles.deleteFile(fileName));
+    } catch (error) {
+      // A leftover file must not turn a sent report or a saved draft into a failure.
+      crashReporter.captureError(error);
+    }
   };
 }
 

@@ -128,7 +128,11 @@ function keepEdits(form, earlierVersion, refCode) {
     if (selectIsFormOpen(getState(), form)) {
       dispatch(formReplaced(editedForm));
     }
-    dispatch(showFailure(editedForm, { type: "earlierVersionArrived", refCode }));
+    // The status does not say which of several unconfirmed versions arrived.
+    const mayIncludeEdits = form.unconfirmedVersions.some((version) =>
+      hasSameContent(version, form),
+    );
+    dispatch(showFailure(editedForm, { type: "earlierVersionArrived", refCode, mayIncludeEdits }));
   };
 }
 
@@ -166,7 +170,7 @@ export function submitReport() {
       return null;
     }
     const form = selectReportForm(getState());
-    dispatch(sendingStarted());
+    dispatch(sendingStarted(form.id));
     try {
       if (!selectIsOnline(getState())) {
         await dispatch(saveOfflineDraft());

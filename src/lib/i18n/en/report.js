@@ -60,7 +60,8 @@ export const report = {
     openLabel_other: "Screenshot {{number}}, {{count}} marks",
     removeLabel: "Remove screenshot {{number}}",
     removeTitle: "Remove this screenshot?",
-    removeMessage: "Its marks will be removed too.",
+    removeMessage: "It will no longer be part of this report.",
+    removeMarkedMessage: "Its marks will be removed too.",
     removeConfirm: "Remove screenshot",
     importing: "Preparing screenshot",
     missing: "File missing",
@@ -125,6 +126,11 @@ export const report = {
     confirm: "Send edits as a new report",
     cancel: "Back to the form",
   },
+  unknownVersion: {
+    title: "Your report has already arrived",
+    message:
+      "We received it as {{refCode}}, but can't tell whether with your latest edits. They are still in the form.",
+  },
   clearDialog: {
     title: "Start over?",
     message: "What you have not saved as a draft will be removed from the form.",
@@ -138,6 +144,7 @@ export const report = {
       "Couldn't store your unfinished report. It stays in Drafts until you close the app.",
     previousSent: "Your previous report was sent as {{refCode}}.",
     previousNotSent: "Your previous report was not sent. You will find it in Drafts.",
+    notSent: "Your report was not sent. Open New report to see why.",
     deleteFailed: "Couldn't delete the draft. Try again.",
   },
   markup: {

@@ -18,7 +18,7 @@ export const report = {
       placeholder: "https://",
       errors: {
         required: "Dodaj link do publikacji",
-        invalid_url: "Wpisz adres strony, np. https://example.com/artykul",
+        invalid_url: "Wpisz adres strony, np. example.com/artykul",
         too_long: "Link może mieć najwyżej 2048 znaków",
       },
     },
@@ -62,7 +62,8 @@ export const report = {
     openLabel_other: "Zrzut {{number}}, {{count}} zaznaczenia",
     removeLabel: "Usuń zrzut {{number}}",
     removeTitle: "Usunąć ten zrzut?",
-    removeMessage: "Jego zaznaczenia również zostaną usunięte.",
+    removeMessage: "Nie będzie już częścią tego zgłoszenia.",
+    removeMarkedMessage: "Znikną też zaznaczone na nim miejsca.",
     removeConfirm: "Usuń zrzut",
     importing: "Przygotowywanie zrzutu",
     missing: "Brak pliku",
@@ -136,6 +137,11 @@ export const report = {
     confirm: "Wyślij jako nowe zgłoszenie",
     cancel: "Wróć do formularza",
   },
+  unknownVersion: {
+    title: "Zgłoszenie już dotarło",
+    message:
+      "Ma kod {{refCode}}, ale nie wiemy, czy zawiera Twoje ostatnie zmiany. Nadal są one w formularzu.",
+  },
   clearDialog: {
     title: "Zacząć od nowa?",
     message: "To, czego nie zapisano w szkicu, zniknie z formularza.",
@@ -149,6 +155,7 @@ export const report = {
       "Nie udało się zachować niedokończonego zgłoszenia. Będzie w Szkicach do zamknięcia aplikacji.",
     previousSent: "Poprzednie zgłoszenie wysłano jako {{refCode}}.",
     previousNotSent: "Poprzednie zgłoszenie nie zostało wysłane. Znajdziesz je w Szkicach.",
+    notSent: "Zgłoszenie nie zostało wysłane. Szczegóły znajdziesz w zakładce Zgłoś.",
     deleteFailed: "Nie udało się usunąć szkicu. Spróbuj ponownie.",
   },
   markup: {
