@@ -18,7 +18,7 @@ export const report = {
       placeholder: "https://",
       errors: {
         required: "Add the link to the publication",
-        invalid_url: "Enter a web link, like https://example.com/article",
+        invalid_url: "Enter a web link, like example.com/article",
         too_long: "Link must be at most 2,048 characters",
       },
     },
