@@ -31,7 +31,7 @@ function RatingScale({ value }) {
         const isEndStep = step === "false" || step === "true";
         const isCurrent = step === value;
         return (
-          <View key={step} className={`flex-1 gap-1.5 ${isEndStep ? "" : "min-w-[76px]"}`}>
+          <View key={step} className={`flex-1 gap-1.5 ${isEndStep ? "" : "min-w-[78px]"}`}>
             <View
               className="h-2 rounded-full"
               style={{ backgroundColor: colors[tone], opacity: isCurrent ? 1 : 0.22 }}

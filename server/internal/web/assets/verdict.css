@@ -173,7 +173,7 @@
   }
 
   .rating-scale {
-    grid-template-columns: 2fr 3fr 3fr 2fr;
+    grid-template-columns: 2fr 3fr 3.5fr 2fr;
   }
 }
 
