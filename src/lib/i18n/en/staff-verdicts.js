@@ -88,7 +88,7 @@ export const staffVerdicts = {
     badge: "Retracted",
     title: "Retract this verdict?",
     message:
-      "It leaves the lists and search, and its link shows your reason in place of the rating. This can't be undone.",
+      "It leaves the lists and search, and its link shows only the claim and your reason. This can't be undone.",
     placeholder: "Tell readers why it no longer stands.",
     confirm: "Retract verdict",
     notice: "Retracted on {{date}}",

@@ -15,7 +15,7 @@ export const staffVerdicts = {
     copied: "Tekst skopiowany",
     lockedClosed: "To zgłoszenie jest już zamknięte",
     lockedMessage:
-      "Twojego tekstu nie da się wysłać, ale zostanie w telefonie, dopóki go nie usuniesz.",
+      "Twojego tekstu nie da się wysłać, ale zostanie w telefonie, dopóki go nie porzucisz.",
     storageFailed:
       "Nie udało się zapisać tekstu w telefonie. Zwolnij miejsce i nie zamykaj aplikacji, dopóki tekst nie zostanie wysłany.",
     status: {
@@ -95,7 +95,7 @@ export const staffVerdicts = {
     badge: "Wycofany",
     title: "Wycofać ten werdykt?",
     message:
-      "Zniknie z list i wyszukiwarki, a pod jego linkiem zamiast oceny pojawi się podany powód. Tego nie da się cofnąć.",
+      "Zniknie z list i wyszukiwarki, a pod jego linkiem zostaną tylko twierdzenie i podany powód. Tego nie da się cofnąć.",
     placeholder: "Wyjaśnij czytelnikom, dlaczego go wycofujesz.",
     confirm: "Wycofaj werdykt",
     notice: "Wycofano {{date}}",
