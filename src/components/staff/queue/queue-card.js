@@ -11,7 +11,7 @@ import { abbreviateHost, toImageProps } from "@/lib/staff/review";
 import { openReport } from "@/lib/staff/routes";
 import { selectStaffUser } from "@/lib/store/staff-session-slice";
 
-const THUMBNAIL_STYLE = { width: 56, height: 80 };
+const THUMBNAIL_STYLE = { width: 56, height: 88 };
 
 function Assignee({ assignee }) {
   const { t } = useTranslation();
@@ -33,35 +33,40 @@ export const QueueCard = memo(function QueueCard({ row, timeLabel }) {
   const { apiBaseUrl } = useServices();
 
   return (
-    <Card onPress={() => openReport(row.id)} className="gap-2">
-      <View className="flex-row gap-3">
-        <View className="flex-1 gap-2">
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            {row.reportCount > 1 ? (
-              <Badge
-                tone="link"
-                icon="layers"
-                label={t("staff.queue.reportCount", { count: row.reportCount })}
-              />
-            ) : (
-              <ReportStatusBadge status={row.status} />
-            )}
-            <Text variant="meta">{timeLabel}</Text>
-          </View>
-          <Text variant="cardTitle" numberOfLines={4}>
-            {row.question}
+    <Card onPress={() => openReport(row.id)} className="flex-row gap-3">
+      <View className="flex-1 gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          {row.reportCount > 1 ? (
+            <Badge
+              tone="link"
+              icon="layers"
+              label={t("staff.queue.reportCount", { count: row.reportCount })}
+            />
+          ) : (
+            <ReportStatusBadge status={row.status} />
+          )}
+          <Text variant="meta">{timeLabel}</Text>
+        </View>
+        <Text variant="cardTitle" numberOfLines={4}>
+          {row.question}
+        </Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="meta" className="shrink">
+            {abbreviateHost(row.urlHost)}
+          </Text>
+          <Text variant="metaStrong" color="foreground-muted">
+            {row.refCode}
           </Text>
         </View>
-        {row.thumbnail ? (
-          <MarkedImage
-            {...toImageProps(row.thumbnail, apiBaseUrl)}
-            fit="cover"
-            style={THUMBNAIL_STYLE}
-          />
-        ) : null}
+        {row.assignee ? <Assignee assignee={row.assignee} /> : null}
       </View>
-      <Text variant="meta">{`${abbreviateHost(row.urlHost)} · ${row.refCode}`}</Text>
-      {row.assignee ? <Assignee assignee={row.assignee} /> : null}
+      {row.thumbnail ? (
+        <MarkedImage
+          {...toImageProps(row.thumbnail, apiBaseUrl)}
+          fit="cover"
+          style={THUMBNAIL_STYLE}
+        />
+      ) : null}
     </Card>
   );
 });

@@ -73,7 +73,8 @@ export function ReviewNotices({ report, outcome, newDuplicateCount }) {
       ) : null}
       {report.status === "verified" ? (
         <Banner
-          tone="success"
+          tone="link"
+          icon="file-text"
           message={t("staff.notices.verified")}
           action={{
             label: t("staff.result.openVerdict"),

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { RequestError } from "@/components/staff/shared/request-error";
 import { Button, ListRow, ListSection, Skeleton, SkeletonGroup, Text } from "@/components/ui";
@@ -11,8 +11,12 @@ import { openReport } from "@/lib/staff/routes";
 
 import { LinkDialog } from "./link-dialog";
 
+/** The button moves under the text when it would leave the text less room. */
+const MIN_TEXT_WIDTH = 200;
+
 function MatchRow({ match: { verdict, matchType, isStrongMatch }, linkButton }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const details = [
     matchType === "url" && t("staff.link.samePublication"),
     !isStrongMatch && t("staff.link.weakMatch"),
@@ -20,11 +24,12 @@ function MatchRow({ match: { verdict, matchType, isStrongMatch }, linkButton }) 
   ];
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row flex-wrap items-center justify-end">
       <Pressable
         role="button"
         onPress={() => router.navigate(`/verdict/${verdict.id}`)}
-        className="flex-1 gap-1.5 px-4 py-3 active:opacity-70"
+        className="shrink grow gap-1.5 px-4 py-3 active:opacity-70"
+        style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
       >
         <VerdictBadge value={verdict.value} />
         <Text variant="strong" numberOfLines={3}>
@@ -54,7 +59,7 @@ export function SimilarVerdicts({ report, canLink, isDisabled }) {
         aria-label={`${t("staff.link.action")}: ${verdict.claimTitle}`}
         isDisabled={isDisabled}
         onPress={() => setSelectedVerdict(verdict)}
-        className="mr-3"
+        className="my-2 mr-3"
       />
     );
   }

@@ -86,10 +86,8 @@ export const staffReview = {
     overLimit:
       "One action covers the oldest {{limit}}. The others stay in the queue, and you can link them to the verdict afterwards.",
     new: "New",
-    arrived_one:
-      "{{count}} new report of this link arrived after you opened this one. It gets your answer only if you tick it.",
-    arrived_other:
-      "{{count}} new reports of this link arrived after you opened this one. They get your answer only if you tick them.",
+    arrived_one: "{{count}} new report of this link arrived. Tick it to answer it too.",
+    arrived_other: "{{count}} new reports of this link arrived. Tick them to answer them too.",
     showNew_one: "See the new report",
     showNew_other: "See the new reports",
     tickNew_one: "Tick the new report",

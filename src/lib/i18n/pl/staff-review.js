@@ -100,13 +100,13 @@ export const staffReview = {
       "Jedna operacja obejmuje {{limit}} najstarszych. Pozostałe zostaną w kolejce i połączysz je z werdyktem później.",
     new: "Nowe",
     arrived_one:
-      "W międzyczasie wpłynęło {{count}} nowe zgłoszenie tego linku. Dostanie Twoją odpowiedź, tylko jeśli je zaznaczysz.",
+      "Wpłynęło {{count}} nowe zgłoszenie tego linku. Zaznacz je, aby też na nie odpowiedzieć.",
     arrived_few:
-      "W międzyczasie wpłynęły {{count}} nowe zgłoszenia tego linku. Dostaną Twoją odpowiedź, tylko jeśli je zaznaczysz.",
+      "Wpłynęły {{count}} nowe zgłoszenia tego linku. Zaznacz je, aby też na nie odpowiedzieć.",
     arrived_many:
-      "W międzyczasie wpłynęło {{count}} nowych zgłoszeń tego linku. Dostaną Twoją odpowiedź, tylko jeśli je zaznaczysz.",
+      "Wpłynęło {{count}} nowych zgłoszeń tego linku. Zaznacz je, aby też na nie odpowiedzieć.",
     arrived_other:
-      "W międzyczasie wpłynęło {{count}} nowego zgłoszenia tego linku. Dostanie Twoją odpowiedź, tylko jeśli je zaznaczysz.",
+      "Wpłynęło {{count}} nowego zgłoszenia tego linku. Zaznacz je, aby też na nie odpowiedzieć.",
     showNew_one: "Zobacz nowe",
     showNew_few: "Zobacz nowe",
     showNew_many: "Zobacz nowe",

@@ -76,9 +76,9 @@ export const staff = {
     refreshFailed: "Nie udało się odświeżyć – dane mogą być nieaktualne",
   },
   discard: {
-    title: "Usunąć wpisany tekst?",
+    title: "Porzucić wpisany tekst?",
     message: "Wpisany tekst nie został wysłany i przepadnie.",
-    confirm: "Usuń tekst",
+    confirm: "Porzuć",
     cancel: "Zachowaj",
   },
 };
