@@ -13,8 +13,8 @@ const ATOM_PATTERN = "[A-Za-z0-9!#$%&'*+/=?^_`{|}~-]+";
 
 // The groups are scheme, host, port, and the path with its query and fragment.
 const URL_REGEXP = new RegExp(
-  `^(?:(https?)://)?(${HOST_PATTERN})\\.?(:\\d{1,5})?([/?#][^\\p{Z}\\p{Cc}]*)?$`,
-  "iu",
+  `^(?:([Hh][Tt][Tt][Pp][Ss]?)://)?(${HOST_PATTERN})\\.?(:\\d{1,5})?([/?#][^\\p{Z}\\p{Cc}]*)?$`,
+  "u",
 );
 const EMAIL_REGEXP = new RegExp(`^${ATOM_PATTERN}(?:\\.${ATOM_PATTERN})*@${HOST_PATTERN}$`, "u");
 

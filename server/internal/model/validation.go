@@ -26,7 +26,7 @@ const (
 
 var (
 	// The groups are scheme, host, port, and the path with its query and fragment.
-	urlRegexp   = regexp.MustCompile(`^(?:((?i:https?))://)?(` + hostPattern + `)\.?(:\d{1,5})?([/?#][^\p{Z}\p{Cc}]*)?$`)
+	urlRegexp   = regexp.MustCompile(`^(?:([Hh][Tt][Tt][Pp][Ss]?)://)?(` + hostPattern + `)\.?(:\d{1,5})?([/?#][^\p{Z}\p{Cc}]*)?$`)
 	emailRegexp = regexp.MustCompile(`^(` + atomPattern + `(?:\.` + atomPattern + `)*)@(` + hostPattern + `)$`)
 
 	asciiHostRegexp = regexp.MustCompile(`^[a-z0-9._-]+$`)
