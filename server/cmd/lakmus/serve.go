@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net"
 	"os"
+	"runtime/debug"
 	"time"
 
 	"github.com/spf13/pflag"
@@ -18,6 +19,9 @@ import (
 	"lakmus/server/internal/notification"
 )
 
+// gcPercent is below Go's default of 100, which would reserve as much again as the search index takes.
+const gcPercent = 70
+
 func runServe(ctx context.Context, arguments []string, console console) (err error) {
 	if err := parseFlags(pflag.NewFlagSet("serve", pflag.ContinueOnError), arguments, console); err != nil {
 		return err
@@ -25,6 +29,9 @@ func runServe(ctx context.Context, arguments []string, console console) (err err
 	settings, err := config.Load(os.Environ())
 	if err != nil {
 		return err
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(gcPercent)
 	}
 	logger := slog.New(slog.NewJSONHandler(console.stderr, nil))
 	sender, err := notification.NewSMTPSender(settings.SMTPURL, settings.MailFrom)

@@ -34,7 +34,7 @@ func TestReadSeesEveryEarlierWrite(t *testing.T) {
 
 	runReaders(8, 50, func() {
 		written := stored.Add(1)
-		if actual, err := group.Read(t.Context(), "key", readSlowly); err != nil || actual < written {
+		if actual, err := group.Run(t.Context(), "key", readSlowly); err != nil || actual < written {
 			t.Errorf("expected at least %d, actual %d with error %v", written, actual, err)
 		}
 	})
@@ -49,7 +49,7 @@ func TestConcurrentReadsShareQueries(t *testing.T) {
 	}
 
 	runReaders(100, 1, func() {
-		if _, err := group.Read(t.Context(), "key", countSlowly); err != nil {
+		if _, err := group.Run(t.Context(), "key", countSlowly); err != nil {
 			t.Error(err)
 		}
 	})
@@ -64,7 +64,7 @@ func TestQueryOutlivesItsCallersCancellation(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
-	_, err := group.Read(ctx, "key", func(ctx context.Context) (int, error) { return 0, ctx.Err() })
+	_, err := group.Run(ctx, "key", func(ctx context.Context) (int, error) { return 0, ctx.Err() })
 
 	testutil.RequireNoError(t, err)
 }

@@ -29,13 +29,14 @@ func (t *transaction) Notify(_ context.Context, event store.Event) error {
 // while its commit is flushed to disk, which would make all submissions commit one at a time.
 // A failure is only logged: the write has succeeded.
 func (s *Store) publishEvents(ctx context.Context, events []store.Event) {
-	if len(events) == 0 {
-		return
-	}
-	_, err := execute(context.WithoutCancel(ctx), s.pool,
-		`SELECT pg_notify($1, event) FROM unnest($2::text[]) AS event`, eventChannel, events)
-	if err != nil {
-		s.logger.WarnContext(ctx, "events of a committed transaction were not published", "events", events, "error", err)
+	for _, event := range events {
+		// An event carries no data, so one sent after this commit serves concurrent commits too.
+		_, err := s.notifications.Run(ctx, string(event), func(ctx context.Context) (int, error) {
+			return execute(ctx, s.pool, `SELECT pg_notify($1, $2)`, eventChannel, event)
+		})
+		if err != nil {
+			s.logger.WarnContext(ctx, "event of a committed transaction was not published", "event", event, "error", err)
+		}
 	}
 }
 

@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"lakmus/server/internal/coalesce"
 	"lakmus/server/internal/store"
 )
 
@@ -17,6 +18,8 @@ type Store struct {
 	reader
 	pool   *pgxpool.Pool
 	logger *slog.Logger
+
+	notifications coalesce.Group[int]
 }
 
 // reader implements store.Reader on the pool or on a transaction.

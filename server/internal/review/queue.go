@@ -45,7 +45,7 @@ func (s *Service) ListQueue(ctx context.Context, status model.ReportStatus, curs
 		return s.readQueue(ctx, status, after)
 	}
 	// Every fact-checker's phone asks for the first page at the same moment, after each queue event.
-	return s.firstPageReads.Read(ctx, string(status), func(ctx context.Context) (Queue, error) { return s.readQueue(ctx, status, nil) })
+	return s.firstPageReads.Run(ctx, string(status), func(ctx context.Context) (Queue, error) { return s.readQueue(ctx, status, nil) })
 }
 
 func (s *Service) readQueue(ctx context.Context, status model.ReportStatus, after *store.Cursor) (Queue, error) {

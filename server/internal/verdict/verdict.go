@@ -26,7 +26,7 @@ type Service struct {
 
 // GetRevision returns a number that grows whenever anything that readers see changes.
 func (s *Service) GetRevision(ctx context.Context) (int64, error) {
-	return s.revisionReads.Read(ctx, "revision", s.Store.GetVerdictRevision)
+	return s.revisionReads.Run(ctx, "revision", s.Store.GetVerdictRevision)
 }
 
 // ListCategories returns the categories in display order.
