@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"lakmus/server/internal/model"
 	"lakmus/server/internal/paging"
@@ -53,16 +54,22 @@ func (s *Service) readQueue(ctx context.Context, status model.ReportStatus, afte
 	if status.IsOpen() {
 		listRows, getCursor = s.Store.ListOpenQueue, getOpenRowCursor
 	}
-	rows, err := listRows(ctx, status, after, queuePageSize+1)
-	if err != nil {
-		return Queue{}, err
-	}
-	counts, err := s.Store.CountReportsByStatus(ctx)
-	if err != nil {
-		return Queue{}, err
-	}
-	page, err := paging.NewPage(rows, queuePageSize, getCursor)
-	return Queue{Page: page, CountsByStatus: counts}, err
+	var queue Queue
+	queries, ctx := errgroup.WithContext(ctx)
+	queries.Go(func() (err error) {
+		queue.CountsByStatus, err = s.Store.CountReportsByStatus(ctx)
+		return err
+	})
+	queries.Go(func() error {
+		rows, err := listRows(ctx, status, after, queuePageSize+1)
+		if err != nil {
+			return err
+		}
+		queue.Page, err = paging.NewPage(rows, queuePageSize, getCursor)
+		return err
+	})
+	err := queries.Wait()
+	return queue, err
 }
 
 func getOpenRowCursor(row model.QueueRow) store.Cursor {
