@@ -47,24 +47,29 @@ func (s *Service) Submit(ctx context.Context, submission model.Submission) (Rece
 	}
 	report := newReport(submission, s.Now())
 	var receipt Receipt
-	err = s.Store.RunInTransaction(ctx, func(tx store.Transaction) error {
-		if err := tx.LockDevice(ctx, report.DeviceID); err != nil {
-			return err
-		}
-		earlier, err := tx.GetReport(ctx, report.ID)
-		switch {
-		case model.HasCode(err, model.CodeNotFound):
-			receipt, err = s.insertSubmission(ctx, tx, report, submission)
-			return err
-		case err != nil:
-			return err
-		case earlier.DeviceID != report.DeviceID:
-			return model.Errorf(model.CodeReportIDConflict, "id %s belongs to another device's report", report.ID)
-		}
-		receipt = Receipt{ID: earlier.ID, RefCode: earlier.RefCode, IsRepeat: true}
-		return nil
+	err = s.Store.RunInTransaction(ctx, func(tx store.Transaction) (err error) {
+		receipt, err = s.insertSubmission(ctx, tx, report, submission)
+		return err
 	})
+	if _, isRefused := errors.AsType[*model.Error](err); isRefused {
+		return s.findEarlierReceipt(ctx, report, err)
+	}
 	return receipt, err
+}
+
+// findEarlierReceipt answers a repeated submission, which is refused for its id, its used uploads or
+// the daily limit. It returns refusal if the report's id is new.
+func (s *Service) findEarlierReceipt(ctx context.Context, report model.Report, refusal error) (Receipt, error) {
+	earlier, err := s.Store.GetReport(ctx, report.ID)
+	switch {
+	case model.HasCode(err, model.CodeNotFound):
+		return Receipt{}, refusal
+	case err != nil:
+		return Receipt{}, err
+	case earlier.DeviceID != report.DeviceID:
+		return Receipt{}, model.Errorf(model.CodeReportIDConflict, "id %s belongs to another device's report", report.ID)
+	}
+	return Receipt{ID: earlier.ID, RefCode: earlier.RefCode, IsRepeat: true}, nil
 }
 
 // ListByID returns the reports among ids. Knowing a report's random id is the right to see its status.
@@ -99,6 +104,9 @@ func newReport(submission model.Submission, now time.Time) model.Report {
 }
 
 func (s *Service) insertSubmission(ctx context.Context, tx store.Transaction, report model.Report, submission model.Submission) (Receipt, error) {
+	if err := tx.LockDevice(ctx, report.DeviceID); err != nil {
+		return Receipt{}, err
+	}
 	reportCount, err := tx.CountDeviceReports(ctx, report.DeviceID, report.CreatedAt.Add(-24*time.Hour))
 	if err != nil {
 		return Receipt{}, err
