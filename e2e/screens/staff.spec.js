@@ -278,6 +278,7 @@ scene("staff-verdict", async ({ page, t, capture, api, createStaff, signIn }) =>
   await capture("confirmation");
   await staff.pressDialogButton("staff.correction.confirm");
   await expect(staff.getText("staff.published.currentVersion", { number: 2 })).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
   await capture();
 
   await staff.pressRow(t("staff.published.firstVersion"));
